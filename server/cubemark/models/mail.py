@@ -1,0 +1,19 @@
+from datetime import datetime
+from uuid import UUID, uuid4
+
+from sqlalchemy.orm import Mapped, mapped_column
+
+from cubemark.clock import get_utc_now
+from cubemark.models.base import Base
+
+
+class OutboxEntry(Base):
+    """A mail that is still to be sent, for either a magic link or an invite. It holds no token."""
+
+    __tablename__ = "outbox_entries"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    magic_link_id: Mapped[UUID | None] = mapped_column(index=True)
+    invite_id: Mapped[UUID | None] = mapped_column(index=True)
+    attempt_count: Mapped[int] = mapped_column(default=0)
+    next_attempt_at: Mapped[datetime] = mapped_column(default=get_utc_now, index=True)

@@ -1,0 +1,63 @@
+"""Membership and role checks, and checks that ids in a request belong to the workspace."""
+
+from uuid import UUID
+
+from sqlalchemy.orm import Session
+
+from cubemark.errors import ForbiddenError, InvalidInputError, NotFoundError
+from cubemark.models.accounts import User
+from cubemark.models.workspaces import Branch, Membership, Role, Workspace, WorkspaceDivisor
+
+
+class WorkspaceNotFoundError(NotFoundError):
+    def __init__(self) -> None:
+        super().__init__("workspace_not_found", "The workspace does not exist, or you are not a member of it.")
+
+
+def find_membership(session: Session, workspace_id: UUID, user_id: UUID) -> Membership | None:
+    """Read the membership and its workspace from the database, never from the session's identity map."""
+    return session.get(Membership, (workspace_id, user_id), populate_existing=True)
+
+
+def require_role(membership: Membership, minimum_role: Role) -> None:
+    if not membership.role.is_at_least(minimum_role):
+        raise ForbiddenError
+
+
+def require_membership(
+    session: Session, user: User, workspace_id: UUID, minimum_role: Role = Role.VIEWER
+) -> Membership:
+    """Authorise a request that names a workspace."""
+    membership = find_membership(session, workspace_id, user.id)
+    if membership is None:
+        raise WorkspaceNotFoundError
+    require_role(membership, minimum_role)
+    return membership
+
+
+def require_record_membership(
+    session: Session, user: User, workspace_id: UUID, minimum_role: Role = Role.VIEWER
+) -> Membership:
+    """Authorise a request that names a record of `workspace_id`. To a non-member, the record does not exist."""
+    membership = find_membership(session, workspace_id, user.id)
+    if membership is None:
+        raise NotFoundError
+    require_role(membership, minimum_role)
+    return membership
+
+
+def require_branch(session: Session, workspace_id: UUID, branch_id: UUID) -> Branch:
+    """Return the workspace's branch, archived or not."""
+    branch = session.get(Branch, branch_id)
+    if branch is None or branch.workspace_id != workspace_id:
+        raise InvalidInputError("unknown_branch", "branchId is not a branch of this workspace.", "branchId")
+    return branch
+
+
+def resolve_dim_divisor(session: Session, workspace: Workspace, dim_divisor: int | None) -> int:
+    """Return `dim_divisor` if the workspace has ever had it, or the current divisor when it is None."""
+    if dim_divisor is None or dim_divisor == workspace.dim_divisor:
+        return workspace.dim_divisor
+    if session.get(WorkspaceDivisor, (workspace.id, dim_divisor)) is None:
+        raise InvalidInputError("unknown_divisor", f"This workspace has never used {dim_divisor}.", "dimDivisor")
+    return dim_divisor
