@@ -1,0 +1,30 @@
+const TRANSFORMED_PACKAGES = [
+  "(jest-)?react-native",
+  "@react-native(-community)?",
+  "@react-navigation",
+  "expo",
+  "@expo",
+  "three",
+  "react-error-boundary",
+  "standard-navigation",
+];
+
+function createProject(platform, testMatch) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ["<rootDir>/app"],
+    testMatch,
+    setupFiles: ["react-native-gesture-handler/jestSetup"],
+    transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join("|")}))`],
+  };
+}
+
+// Everything runs under the iOS preset. Code that can differ by platform runs under the Android preset too.
+export default {
+  testTimeout: 30_000,
+  projects: [
+    createProject("ios", ["**/__tests__/*.test.js"]),
+    createProject("android", ["**/{screens,components,device}/**/__tests__/*.test.js"]),
+  ],
+};
