@@ -1,5 +1,5 @@
 """Importing this package registers every table on `Base.metadata`."""
 
-from cubemark.models import accounts, inspections, mail, media, workspaces
+from cubemark.models import accounts, activity, exports, inspections, mail, measurements, media, workspaces
 
-__all__ = ["accounts", "inspections", "mail", "media", "workspaces"]
+__all__ = ["accounts", "activity", "exports", "inspections", "mail", "measurements", "media", "workspaces"]
