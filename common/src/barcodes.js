@@ -1,7 +1,8 @@
 const AIM_SYMBOLOGY_PREFIX = /^\][A-Za-z]\d/;
-const CONTROL_CHARACTERS = /[\u0000-\u001F\u007F-\u009F]+/g;
+const GROUP_SEPARATOR = /\u001D/g;
+const CONTROL_CHARACTERS = /[\u0000-\u001F\u007F-\u009F]/g;
 
-/** Formats a stored barcode for reading: no scanner prefix, and a space for GS1 separators and other controls. */
+/** Formats a stored barcode for reading: no scanner prefix, `<GS>` for a GS1 separator, no control character. */
 export function formatBarcode(barcode) {
-  return barcode.replace(AIM_SYMBOLOGY_PREFIX, "").replace(CONTROL_CHARACTERS, " ").trim();
+  return barcode.replace(AIM_SYMBOLOGY_PREFIX, "").replace(GROUP_SEPARATOR, "<GS>").replace(CONTROL_CHARACTERS, " ");
 }

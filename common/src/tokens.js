@@ -7,6 +7,7 @@ export const COLORS = {
   text: "#1C1C1E",
   secondaryText: "#3C3C43",
   mutedText: "#636366",
+  placeholderText: "#6E6E73",
   inverseText: "#FFFFFF",
   inverseMutedText: "#A8B5CB",
   divider: "#E5E5EA",

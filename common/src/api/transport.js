@@ -1,4 +1,4 @@
-import axios from "axios";
+import { create as createAxios, isCancel } from "axios";
 
 import { ApiError } from "./errors.js";
 
@@ -28,7 +28,7 @@ function createResponseError(response) {
  * @param {() => void} [options.onUnreachable]
  */
 export function createTransport({ baseUrl, getToken, onUnauthorized, onReachable, onUnreachable }) {
-  const http = axios.create({ baseURL: baseUrl, timeout: REQUEST_TIMEOUT_MS, validateStatus: null });
+  const http = createAxios({ baseURL: baseUrl, timeout: REQUEST_TIMEOUT_MS, validateStatus: null });
 
   function throwUnreachable(message, cause) {
     onUnreachable?.();
@@ -40,7 +40,7 @@ export function createTransport({ baseUrl, getToken, onUnauthorized, onReachable
     const headers = { ...config.headers, ...(token && { Authorization: `Bearer ${token}` }) };
     const sentAtMs = Date.now();
     const response = await http.request({ ...config, headers }).catch((error) => {
-      if (axios.isCancel(error)) throw error;
+      if (isCancel(error)) throw error;
       throwUnreachable(`${config.method} ${config.url} failed: ${error.message}`, error);
     });
 
