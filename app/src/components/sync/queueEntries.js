@@ -1,0 +1,31 @@
+import { describeError } from "@cubemark/common/api/errorMessages";
+import { getMeasurementTitle } from "@cubemark/common/measurements";
+
+const MEASUREMENT_ACTION_LABELS = {
+  create: "New measurement",
+  update: "Edited measurement",
+  delete: "Deleted measurement",
+};
+
+const DISCARD_MESSAGES = {
+  create: "It exists only on this phone and will be lost for good.",
+  update: "Your changes will be lost. The version on the server stays.",
+  delete: "The measurement will not be deleted.",
+};
+
+/** Returns the users' words for an entry of `useSyncQueue()`. */
+export function describeQueueEntry({ kind, action, record }) {
+  const isInspection = kind === "inspection";
+  return {
+    title: isInspection ? record.shipmentRef : getMeasurementTitle(record),
+    actionLabel: isInspection ? "Damage report" : MEASUREMENT_ACTION_LABELS[action],
+    discardMessage: DISCARD_MESSAGES[action],
+  };
+}
+
+export function describeSyncError(syncError) {
+  if (syncError?.code === "upload_failed") {
+    return { title: "Upload failed – retry", message: "A photo or the 3D snapshot didn't reach the server." };
+  }
+  return { title: "The server refused this", message: describeError(syncError) };
+}

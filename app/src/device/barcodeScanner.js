@@ -1,0 +1,47 @@
+import { CameraView } from "expo-camera";
+import { StyleSheet } from "react-native";
+
+const SCANNER_SETTINGS = {
+  barcodeTypes: [
+    "aztec",
+    "codabar",
+    "code128",
+    "code39",
+    "code93",
+    "datamatrix",
+    "ean13",
+    "ean8",
+    "itf14",
+    "pdf417",
+    "qr",
+    "upc_a",
+    "upc_e",
+  ],
+};
+
+/**
+ * Fills its parent with the camera picture. It needs the camera permission.
+ * @param {object} props
+ * @param {boolean} props.isTorchOn
+ * @param {(result: {barcode: string, barcodeType: string}) => void} props.onScan Called for every frame with a code.
+ * @param {() => void} props.onError Called when the camera cannot start.
+ */
+function ScannerView({ isTorchOn, onScan, onError }) {
+  function handleBarcodeScanned({ data, type }) {
+    // A code with a binary payload has no text.
+    if (data) onScan({ barcode: data, barcodeType: type });
+  }
+
+  return (
+    <CameraView
+      facing="back"
+      enableTorch={isTorchOn}
+      barcodeScannerSettings={SCANNER_SETTINGS}
+      onBarcodeScanned={handleBarcodeScanned}
+      onMountError={onError}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
+export const barcodeScanner = { ScannerView };
