@@ -1,0 +1,77 @@
+const COLUMN_STEPS = [1, -1, 0, 0];
+const ROW_STEPS = [0, 0, 1, -1];
+const MEMBER = 1;
+const REJECTED = 2;
+const UNREADABLE = 3;
+// A region this close to the image border may continue beyond it. Some sensors leave the border itself empty.
+const BORDER_MARGIN_PX = 2;
+
+/** The lattice stride at which `areaPx` yields about `sampleCount` surfels. */
+export function chooseStride(areaPx, sampleCount) {
+  return Math.max(1, Math.round(Math.sqrt(areaPx / sampleCount)));
+}
+
+/**
+ * Grows a region over the pixel lattice of spacing `stride` that passes through `seed`. Only visited pixels are read.
+ * `isMember(surfel)` tests a surfel, and `isConnected(from, to)` a step between two members. Growth crosses up to
+ * `maxHolePx` of unreadable pixels. Returns { surfels, boundary, touchesBorder, growFrom(seed) }, where each entry
+ * of `boundary` is { surfel, stepU, stepV }: a member and the direction of a neighbour that is not one.
+ */
+export function growRegion(camera, seed, { stride, readSurfel, isMember, isConnected, maxHolePx }) {
+  const { width, height } = camera;
+  const states = new Uint8Array(width * height);
+  const surfels = [];
+  const boundary = [];
+  const margin = BORDER_MARGIN_PX;
+  const region = { surfels, boundary, touchesBorder: false, growFrom };
+
+  /** Returns whether the neighbour of `from` in the given direction belongs to the region. */
+  function visitNeighbor(from, stepU, stepV) {
+    for (let distance = stride; distance <= stride + maxHolePx; distance += stride) {
+      const u = from.u + stepU * distance;
+      const v = from.v + stepV * distance;
+      if (u < margin || v < margin || u >= width - margin || v >= height - margin) {
+        if (distance === stride) region.touchesBorder = true;
+        return false;
+      }
+      const index = v * width + u;
+      const state = states[index];
+      if (state === UNREADABLE) continue;
+      if (state !== 0) return state === MEMBER;
+      const surfel = readSurfel(u, v);
+      if (surfel === null) {
+        states[index] = UNREADABLE;
+        continue;
+      }
+      if (!isMember(surfel)) {
+        states[index] = REJECTED;
+        return false;
+      }
+      if (!isConnected(from, surfel)) return false;
+      states[index] = MEMBER;
+      surfels.push(surfel);
+      return true;
+    }
+    return false;
+  }
+
+  function growFrom({ u, v }) {
+    const latticeU = seed.u + stride * Math.round((u - seed.u) / stride);
+    const latticeV = seed.v + stride * Math.round((v - seed.v) / stride);
+    const start = states[latticeV * width + latticeU] === 0 ? readSurfel(latticeU, latticeV) : null;
+    if (start === null || !isMember(start)) return;
+    states[latticeV * width + latticeU] = MEMBER;
+    for (let next = surfels.push(start) - 1; next < surfels.length; next++) {
+      const surfel = surfels[next];
+      for (let direction = 0; direction < 4; direction++) {
+        const stepU = COLUMN_STEPS[direction];
+        const stepV = ROW_STEPS[direction];
+        if (states[(surfel.v + stepV * stride) * width + surfel.u + stepU * stride] === MEMBER) continue;
+        if (!visitNeighbor(surfel, stepU, stepV)) boundary.push({ surfel, stepU, stepV });
+      }
+    }
+  }
+
+  growFrom(seed);
+  return region;
+}

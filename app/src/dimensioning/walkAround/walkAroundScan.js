@@ -1,0 +1,81 @@
+import { getSides } from "../geometry/rectangle.js";
+import { REASONS } from "../reasons.js";
+import { levelCamera, toSupportPoint } from "../sensing/camera.js";
+import { computeSideCoverage, createSectorStore } from "../viewpoints.js";
+import { fuseExtents } from "./extentFusion.js";
+import { createOutline } from "./outline.js";
+import { segmentObject } from "./segmentation.js";
+import { chooseSupport } from "./supportChoice.js";
+
+const SECTOR_COUNT = 24;
+const MIN_LOCKED_VIEW_COUNT = 2;
+const INITIAL_AREA_PX = 12000;
+// An object whose lowest visible part is higher than this share of its height is not standing on the support.
+const MAX_BOTTOM_SHARE = 0.6;
+// From less than about half a circle, too much of the far side is in the object's own shadow.
+const MIN_ARC_RADIANS = (140 * Math.PI) / 180;
+const MIN_GOOD_COVERAGE = 0.5;
+
+/** The arc around `center` that contains all `positions`: a full turn less the widest gap between them. */
+function computeArc(center, positions) {
+  const azimuths = positions.map(({ x, z }) => Math.atan2(z - center.z, x - center.x)).sort((a, b) => a - b);
+  const gaps = azimuths.map((azimuth, index) => (azimuths[index + 1] ?? azimuths[0] + 2 * Math.PI) - azimuth);
+  return 2 * Math.PI - Math.max(...gaps);
+}
+
+function measureOutlines(outlines, support) {
+  const { rectangle, heightM, sigmaM } = fuseExtents(outlines);
+  const positions = outlines.map((outline) => outline.cameraPosition);
+  const isBounded = sigmaM !== null && computeArc(rectangle, positions) >= MIN_ARC_RADIANS;
+  const isCovered = getSides(rectangle).every((side) => computeSideCoverage(side, positions) >= MIN_GOOD_COVERAGE);
+  return {
+    rectangle,
+    heightM,
+    support,
+    sigmaM: isBounded ? sigmaM : null,
+    reason: isBounded ? null : REASONS.WALK_AROUND,
+    pendingReason: isCovered ? null : REASONS.WALK_AROUND,
+    isLocked: outlines.length >= MIN_LOCKED_VIEW_COUNT,
+  };
+}
+
+function getRejectionReason(region, outline) {
+  if (region.touchesBorder) return REASONS.CUT_OFF;
+  return outline.bottomM > MAX_BOTTOM_SHARE * outline.surfaceTopM ? REASONS.NO_SUPPORT : null;
+}
+
+/**
+ * Irregular and Pallet modes: keeps one outline per direction and bounds them all. Only views that show the whole
+ * object count. See dimensioner.js for the scan interface.
+ */
+export function createWalkAroundScan(target, { allowsTable }) {
+  let outlineStore = null;
+  let expectedAreaPx = INITIAL_AREA_PX;
+  let measurement = null;
+
+  function addView(view) {
+    const known = outlineStore && measurement;
+    const support = chooseSupport(view, known?.support, allowsTable);
+    if (!support) return { reason: REASONS.NO_SUPPORT };
+    const camera = levelCamera(view.camera, support);
+    const supportTarget = toSupportPoint(support, target);
+    const region = segmentObject(camera, { overview: view.overview, target: supportTarget, known, expectedAreaPx });
+    expectedAreaPx = region ? region.surfels.length * region.stride ** 2 : expectedAreaPx / 4;
+    if (region === null) return { reason: REASONS.NO_OBJECT };
+
+    const outline = createOutline(camera, region, known ? { ...known.rectangle, y: known.heightM / 2 } : supportTarget);
+    if (outline.front.length === 0) return { reason: REASONS.NO_OBJECT };
+    const reason = getRejectionReason(region, outline);
+    if (reason) {
+      if (known) return { reason };
+      measurement = { ...measureOutlines([outline], support), reason };
+      return { reason, camera };
+    }
+    outlineStore = outlineStore ?? createSectorStore(fuseExtents([outline]).rectangle, SECTOR_COUNT);
+    outlineStore.putItem(camera.position, outline);
+    measurement = measureOutlines(outlineStore.getItems(), support);
+    return { reason: null, camera };
+  }
+
+  return { addView, getAnchor: () => target, getMeasurement: () => measurement };
+}
