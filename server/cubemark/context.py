@@ -4,6 +4,7 @@ from dataclasses import dataclass
 from typing import Annotated
 
 from anyio import Semaphore
+from apscheduler.schedulers.background import BackgroundScheduler
 from fastapi import Depends
 from sqlalchemy import Engine
 from sqlalchemy.orm import Session, sessionmaker
@@ -22,6 +23,7 @@ class AppContext:
     session_semaphore: Semaphore
     mailer: Mailer
     media_storage: MediaStorage
+    scheduler: BackgroundScheduler
 
 
 async def get_context(connection: HTTPConnection) -> AppContext:

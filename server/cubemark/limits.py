@@ -1,5 +1,6 @@
 """Input limits. Tests compare those that the clients share with common/fixtures/limits.json."""
 
+from datetime import timedelta
 from decimal import Decimal
 
 MIN_DIMENSION_CM = Decimal(1)
@@ -30,3 +31,7 @@ MAX_YEAR = 2999
 MAX_JSON_BODY_BYTES = 1024 * 1024
 MAX_UPLOAD_BYTES = 15 * 1024 * 1024
 MAX_IMAGE_PIXEL_COUNT = 25_000_000
+MAX_SNAPSHOT_POINT_COUNT = 20_000
+
+MAGIC_LINK_LIFETIME = timedelta(minutes=15)
+INVITE_LIFETIME = timedelta(days=7)

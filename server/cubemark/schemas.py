@@ -4,7 +4,9 @@ import re
 from datetime import UTC, date, datetime
 from decimal import Decimal
 from typing import Annotated, Generic, TypeVar
+from uuid import UUID
 
+from fastapi import Query
 from pydantic import (
     AfterValidator,
     AwareDatetime,
@@ -61,6 +63,12 @@ def convert_empty_to_none(value: str | None) -> str | None:
     return value or None
 
 
+def normalize_email(email: str) -> str:
+    if "=?" in email:  # The start of an RFC 2047 encoded word, which a mail header would decode.
+        raise ValueError("An email address cannot contain =?.")
+    return email.lower()
+
+
 def check_year(value: date) -> date:
     if not limits.MIN_YEAR <= value.year <= limits.MAX_YEAR:
         raise ValueError(f"The year must be between {limits.MIN_YEAR} and {limits.MAX_YEAR}.")
@@ -81,7 +89,7 @@ def limit_text(max_length: int, min_length: int | None = None) -> StringConstrai
 
 Name = Annotated[str, limit_text(limits.MAX_NAME_LENGTH, min_length=1), BeforeValidator(collapse_whitespace), Sanitized]
 Reference = Annotated[str, limit_text(limits.MAX_REFERENCE_LENGTH, min_length=1), Sanitized]
-Email = Annotated[EmailStr, Field(max_length=limits.MAX_EMAIL_LENGTH), Sanitized, AfterValidator(str.lower)]
+Email = Annotated[EmailStr, Field(max_length=limits.MAX_EMAIL_LENGTH), Sanitized, AfterValidator(normalize_email)]
 
 # Blank optional text is stored as NULL.
 OptionalReference = Annotated[Annotated[str, limit_text(limits.MAX_REFERENCE_LENGTH)] | None, Sanitized, EmptyAsNone]
@@ -94,6 +102,8 @@ OptionalSearch = Annotated[Annotated[str, limit_text(limits.MAX_SEARCH_LENGTH)] 
 
 UtcDatetime = Annotated[AwareDatetime, AfterValidator(check_year), AfterValidator(convert_to_utc)]
 LocalDate = Annotated[date, AfterValidator(check_year)]
+
+WorkspaceIdQuery = Annotated[UUID, Query(alias="workspaceId")]
 
 # Pydantic's default is a JSON string.
 JsonDecimal = Annotated[Decimal, PlainSerializer(float, return_type=float, when_used="json")]

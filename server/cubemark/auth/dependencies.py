@@ -3,6 +3,8 @@ from typing import Annotated
 from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
+from cubemark.auth.credentials import CredentialVerifier
+from cubemark.auth.rate_limits import Limits
 from cubemark.auth.sessions import authenticate_token
 from cubemark.context import Context
 from cubemark.database import DatabaseSession
@@ -26,3 +28,10 @@ async def get_current_user(user_session: CurrentSession) -> User:
 
 
 CurrentUser = Annotated[User, Depends(get_current_user)]
+
+
+async def get_credential_verifier(session: DatabaseSession, context: Context, limits: Limits) -> CredentialVerifier:
+    return CredentialVerifier(session, context.settings, limits)
+
+
+Verifier = Annotated[CredentialVerifier, Depends(get_credential_verifier)]

@@ -5,7 +5,9 @@ from contextlib import suppress
 from enum import StrEnum
 from pathlib import Path
 from typing import Protocol
-from uuid import UUID, uuid4
+from uuid import uuid4
+
+from cubemark.models.media import MediaFile
 
 
 class MediaSize(StrEnum):
@@ -15,13 +17,13 @@ class MediaSize(StrEnum):
 
 
 class MediaStorage(Protocol):
-    def write_file(self, file_key: UUID, size: MediaSize, content: bytes) -> None:
+    def write_file(self, file: MediaFile, size: MediaSize, content: bytes) -> None:
         """Store `content` durably and atomically, or raise `OSError`."""
 
-    def read_file(self, file_key: UUID, size: MediaSize) -> bytes | None:
+    def read_file(self, file: MediaFile, size: MediaSize) -> bytes | None:
         """Return the stored bytes, or None if there are none."""
 
-    def delete_files(self, file_key: UUID) -> None:
+    def delete_files(self, file: MediaFile) -> None:
         """Remove every size of the file. Missing files are ignored."""
 
 
@@ -32,31 +34,35 @@ class DirectoryMediaStorage:
         directory.mkdir(parents=True, exist_ok=True)
         self._directory = directory
 
-    def write_file(self, file_key: UUID, size: MediaSize, content: bytes) -> None:
-        path = self._get_path(file_key, size)
-        path.parent.mkdir(exist_ok=True)
+    def write_file(self, file: MediaFile, size: MediaSize, content: bytes) -> None:
+        path = self._get_path(file, size)
+        path.parent.mkdir(parents=True, exist_ok=True)
         temporary_path = path.with_name(f"{path.name}.{uuid4().hex}.tmp")
         try:
-            with temporary_path.open("wb") as file:
-                file.write(content)
-                file.flush()
-                os.fsync(file.fileno())
+            with temporary_path.open("wb") as stream:
+                stream.write(content)
+                stream.flush()
+                os.fsync(stream.fileno())
             temporary_path.replace(path)
         finally:
             temporary_path.unlink(missing_ok=True)
         sync_directory(path.parent)
 
-    def read_file(self, file_key: UUID, size: MediaSize) -> bytes | None:
+    def read_file(self, file: MediaFile, size: MediaSize) -> bytes | None:
         with suppress(FileNotFoundError):
-            return self._get_path(file_key, size).read_bytes()
+            return self._get_path(file, size).read_bytes()
         return None
 
-    def delete_files(self, file_key: UUID) -> None:
-        for size in MediaSize:
-            self._get_path(file_key, size).unlink(missing_ok=True)
+    def delete_files(self, file: MediaFile) -> None:
+        # The pattern also matches temporary files that a killed process left behind.
+        for path in self._get_directory(file).glob(f"{file.file_key.hex}.*"):
+            path.unlink(missing_ok=True)
 
-    def _get_path(self, file_key: UUID, size: MediaSize) -> Path:
-        return self._directory / file_key.hex[:2] / f"{file_key.hex}.{size}"
+    def _get_directory(self, file: MediaFile) -> Path:
+        return self._directory / str(file.workspace_id) / file.file_key.hex[:2]
+
+    def _get_path(self, file: MediaFile, size: MediaSize) -> Path:
+        return self._get_directory(file) / f"{file.file_key.hex}.{size}"
 
 
 def sync_directory(directory: Path) -> None:

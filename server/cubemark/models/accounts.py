@@ -58,12 +58,13 @@ class UserSession(Base):
 
 
 class MailedCredentials:
-    """The columns of a row that is redeemed with a mailed link or code. Both digests are NULL until the mail is sent."""
+    """The columns of a row that a mailed link or code redeems. Both digests are NULL until the mail is sent."""
 
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4, sort_order=-1)
     email: Mapped[str] = mapped_column(String(MAX_EMAIL_LENGTH), index=True)
     token_digest: Mapped[bytes | None] = mapped_column(BINARY(32), unique=True)
     code_digest: Mapped[bytes | None] = mapped_column(BINARY(32))
-    failed_code_count: Mapped[int] = mapped_column(default=0)
+    code_attempt_count: Mapped[int] = mapped_column(default=0)
     expires_at: Mapped[datetime]
     created_at: Mapped[datetime] = mapped_column(default=get_utc_now)
 
@@ -71,7 +72,6 @@ class MailedCredentials:
 class MagicLink(MailedCredentials, Base):
     __tablename__ = "magic_links"
 
-    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     client: Mapped[ClientType]
 
 

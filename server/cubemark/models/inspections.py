@@ -3,15 +3,14 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import JSON, BigInteger, ForeignKey, Index, LargeBinary, SmallInteger, String, Text
+from sqlalchemy import JSON, BigInteger, ForeignKey, Index, SmallInteger, String, Text
+from sqlalchemy.dialects.mysql import MEDIUMBLOB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from cubemark.limits import MAX_REFERENCE_LENGTH
 from cubemark.models.accounts import User
 from cubemark.models.base import TABLE_OPTIONS, Base
 from cubemark.models.workspaces import Branch
-
-MEDIUMBLOB_LENGTH = 2**24 - 1
 
 
 class DamageType(StrEnum):
@@ -58,7 +57,7 @@ class Inspection(Base):
     corrects_inspection_id: Mapped[UUID | None] = mapped_column(index=True)
     shipment_ref: Mapped[str] = mapped_column(String(MAX_REFERENCE_LENGTH))
     notes: Mapped[str | None] = mapped_column(Text)
-    search_text: Mapped[bytes] = mapped_column(LargeBinary(MEDIUMBLOB_LENGTH), deferred=True)
+    search_text: Mapped[bytes] = mapped_column(MEDIUMBLOB, deferred=True)
     # Distinguishes a replay of the request from an attempt to change the report.
     content_sha256: Mapped[str] = mapped_column(String(64))
     created_by: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"), index=True)

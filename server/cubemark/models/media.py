@@ -25,8 +25,8 @@ class MediaFile(Base):
     __table_args__ = (UniqueConstraint("workspace_id", "sha256"), TABLE_OPTIONS)
 
     file_key: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
-    # NULL after the workspace is deleted, until the cleanup job has removed the stored bytes.
-    workspace_id: Mapped[UUID | None] = mapped_column(ForeignKey("workspaces.id", ondelete="SET NULL"))
+    # No foreign key: the row outlives a deleted workspace until the cleanup job has removed the stored bytes.
+    workspace_id: Mapped[UUID]
     content_type: Mapped[ContentType]
     byte_count: Mapped[int]
     width: Mapped[int | None]

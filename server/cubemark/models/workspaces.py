@@ -97,7 +97,6 @@ class Membership(Base):
 class Invite(MailedCredentials, Base):
     __tablename__ = "invites"
 
-    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     workspace_id: Mapped[UUID] = mapped_column(ForeignKey("workspaces.id", ondelete="CASCADE"), index=True)
     role: Mapped[Role]
     # Never EXPIRED: `status` derives that from `expires_at`, so expiry needs no job.

@@ -1,5 +1,6 @@
 """Membership and role checks, and checks that ids in a request belong to the workspace."""
 
+from typing import Protocol, TypeVar
 from uuid import UUID
 
 from sqlalchemy.orm import Session
@@ -7,6 +8,14 @@ from sqlalchemy.orm import Session
 from cubemark.errors import ForbiddenError, InvalidInputError, NotFoundError
 from cubemark.models.accounts import User
 from cubemark.models.workspaces import Branch, Membership, Role, Workspace, WorkspaceDivisor
+
+
+class WorkspaceRecord(Protocol):
+    @property
+    def workspace_id(self) -> UUID: ...
+
+
+RecordT = TypeVar("RecordT", bound=WorkspaceRecord)
 
 
 class WorkspaceNotFoundError(NotFoundError):
@@ -44,6 +53,17 @@ def require_record_membership(
         raise NotFoundError
     require_role(membership, minimum_role)
     return membership
+
+
+def require_record(
+    session: Session, user: User, model: type[RecordT], record_id: UUID, minimum_role: Role = Role.VIEWER
+) -> RecordT:
+    """Load a record by its primary key and authorise the request."""
+    record = session.get(model, record_id)
+    if record is None:
+        raise NotFoundError
+    require_record_membership(session, user, record.workspace_id, minimum_role)
+    return record
 
 
 def require_branch(session: Session, workspace_id: UUID, branch_id: UUID) -> Branch:

@@ -10,8 +10,9 @@ from uuid import UUID
 from sqlalchemy import func, select, update
 from sqlalchemy.orm import Session
 
-from cubemark.models.workspaces import WorkspaceSequence
-from cubemark.workspaces.access import WorkspaceNotFoundError
+from cubemark.models.accounts import User
+from cubemark.models.workspaces import Membership, Role, WorkspaceSequence
+from cubemark.workspaces.access import WorkspaceNotFoundError, require_membership
 
 
 def advance_sequence(session: Session, workspace_id: UUID, count: int = 1) -> int:
@@ -33,6 +34,16 @@ def lock_workspace(session: Session, workspace_id: UUID) -> None:
     statement = select(WorkspaceSequence.value).where(WorkspaceSequence.workspace_id == workspace_id)
     if session.scalar(statement.with_for_update()) is None:
         raise WorkspaceNotFoundError
+
+
+def begin_workspace_change(session: Session, user: User, workspace_id: UUID, minimum_role: Role) -> Membership:
+    """Authorise a change to the workspace, its branches or its team, and advance the sequence.
+
+    The first check keeps non-members from taking the lock. The second sees a demotion that committed meanwhile.
+    """
+    require_membership(session, user, workspace_id, minimum_role)
+    advance_sequence(session, workspace_id)
+    return require_membership(session, user, workspace_id, minimum_role)
 
 
 def get_sequence(session: Session, workspace_id: UUID) -> int:
