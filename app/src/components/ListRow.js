@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
 
-import { colors, sizes, spacing } from "../theme/index.js";
+import { colors, sizes, spacing, tones } from "../theme/index.js";
 import { AppText } from "./AppText.js";
-import { Icon } from "./Icon.js";
+import { Icon, IconTile } from "./Icon.js";
 import { Touchable } from "./Touchable.js";
 
 /** A row of a `RowCard`. `leading` and `trailing` are nodes; a pressable row ends in a chevron by default. */
@@ -33,6 +33,27 @@ export function ListRow({ title, titleColor, subtitle, leading, trailing, onPres
   );
 }
 
+/** A settings row: an icon, a title and the current `value`. The danger tone marks a destructive action. */
+export function ActionRow({ icon, tone = "primary", title, value, onPress }) {
+  const isDestructive = tone === "danger";
+  return (
+    <ListRow
+      leading={<IconTile name={icon} tone={tone} size={34} />}
+      title={title}
+      titleColor={isDestructive ? tones.danger.solid : colors.text}
+      trailing={
+        Boolean(value) && (
+          <AppText color={colors.mutedText} numberOfLines={1} style={styles.actionValue}>
+            {value}
+          </AppText>
+        )
+      }
+      hasChevron={Boolean(onPress) && !isDestructive}
+      onPress={onPress}
+    />
+  );
+}
+
 /** A read-only label and value, as a row of a `RowCard`. */
 export function ValueRow({ label, value, numberOfLines }) {
   return (
@@ -54,5 +75,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   valueRow: { flexDirection: "row", gap: spacing.lg, paddingVertical: spacing.md },
+  actionValue: { maxWidth: "50%" },
   texts: { flex: 1, minWidth: 0 },
 });

@@ -1,5 +1,6 @@
 import { Picker } from "@react-native-picker/picker";
 import { useState } from "react";
+import { useController } from "react-hook-form";
 import { Keyboard, Platform, StyleSheet, View } from "react-native";
 
 import { colors, scaleSize, sizes, spacing } from "../theme/index.js";
@@ -84,6 +85,14 @@ export function PickerField({ label, layout, error, hint, options, value, onChan
         <Icon name="chevron-expand" size={18} color={colors.mutedText} />
       </Select>
     </FieldFrame>
+  );
+}
+
+/** A `PickerField` bound to the react-hook-form field `name`. */
+export function FormPickerField({ control, name, ...fieldProps }) {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <PickerField value={field.value} onChange={field.onChange} error={fieldState.error?.message} {...fieldProps} />
   );
 }
 

@@ -1,0 +1,18 @@
+import { StyleSheet } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
+
+import { colors } from "../theme/index.js";
+import { ErrorState } from "./StateView.js";
+
+/** Fills the window when no navigator can be shown. */
+export function FailureScreen({ title, message, onRetry }) {
+  return (
+    <SafeAreaView style={styles.screen}>
+      <ErrorState title={title} message={message} onRetry={onRetry} />
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.page },
+});

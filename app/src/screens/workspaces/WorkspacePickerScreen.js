@@ -1,0 +1,111 @@
+import { describeError } from "@cubemark/common/api/errorMessages";
+import { useQuery } from "@tanstack/react-query";
+import { useState } from "react";
+import { RefreshControl } from "react-native";
+
+import { RoleBadge } from "../../components/account/RoleBadge.js";
+import { Avatar } from "../../components/Avatar.js";
+import { Badge } from "../../components/Badge.js";
+import { Banner } from "../../components/Banner.js";
+import { Button } from "../../components/Button.js";
+import { RowCard } from "../../components/Card.js";
+import { IconTile } from "../../components/Icon.js";
+import { ListRow } from "../../components/ListRow.js";
+import { Screen } from "../../components/Screen.js";
+import { SectionHeader } from "../../components/SectionHeader.js";
+import { SkeletonRows } from "../../components/StateView.js";
+import { useApi } from "../../state/services.js";
+import { useSession, useSessionActions } from "../../state/session.js";
+import { showErrorToast } from "../../utils/toasts.js";
+import { ReceivedInvites } from "./ReceivedInvites.js";
+import { RECEIVED_INVITES_KEY } from "./useAcceptInvite.js";
+import { useOpenWorkspace } from "./useOpenWorkspace.js";
+
+const TYPE_APPEARANCES = {
+  company: { icon: "business-outline", tone: "primary", description: "Company" },
+  personal: { icon: "person-outline", tone: "violet", description: "Only you" },
+};
+
+function WorkspaceRow({ workspace, isOpen, onPress }) {
+  const { icon, tone, description } = TYPE_APPEARANCES[workspace.type];
+  const subtitle = workspace.isRemoved ? "You have unsent records here" : description;
+  return (
+    <ListRow
+      leading={<IconTile name={icon} tone={tone} />}
+      title={workspace.name}
+      subtitle={isOpen ? `${subtitle} · Open now` : subtitle}
+      trailing={workspace.isRemoved ? <Badge label="Removed" tone="danger" /> : <RoleBadge role={workspace.role} />}
+      onPress={onPress}
+    />
+  );
+}
+
+export function WorkspacePickerScreen({ navigation }) {
+  const api = useApi();
+  const { user, workspaces, workspace: currentWorkspace } = useSession();
+  const { refreshAccount } = useSessionActions();
+  const openWorkspace = useOpenWorkspace();
+  const [isPulled, setIsPulled] = useState(false);
+  const invites = useQuery({
+    queryKey: RECEIVED_INVITES_KEY,
+    staleTime: 0,
+    async queryFn() {
+      const [{ items }] = await Promise.all([api.listReceivedInvites(), refreshAccount()]);
+      return items;
+    },
+  });
+
+  async function refresh() {
+    setIsPulled(true);
+    await invites.refetch();
+    setIsPulled(false);
+  }
+
+  function handleWorkspacePress(workspace) {
+    openWorkspace(workspace.id).catch((error) => showErrorToast(`Can't open ${workspace.name}`, describeError(error)));
+  }
+
+  return (
+    <Screen title="Workspaces" refreshControl={<RefreshControl refreshing={isPulled} onRefresh={refresh} />}>
+      {invites.isError && (
+        <Banner
+          icon="cloud-offline-outline"
+          title="Couldn't check for invites"
+          message="These are the workspaces on this device. Tap to try again."
+          onPress={refresh}
+        />
+      )}
+      {invites.data?.length > 0 && <ReceivedInvites invites={invites.data} />}
+      <SectionHeader title="Your workspaces" />
+      {workspaces.length === 0 ? (
+        <SkeletonRows rowCount={1} />
+      ) : (
+        <RowCard>
+          {workspaces.map((workspace) => (
+            <WorkspaceRow
+              key={workspace.id}
+              workspace={workspace}
+              isOpen={workspace.id === currentWorkspace?.id}
+              onPress={() => handleWorkspacePress(workspace)}
+            />
+          ))}
+        </RowCard>
+      )}
+      <Button
+        title="Create company workspace"
+        icon="add"
+        variant="tinted"
+        onPress={() => navigation.navigate("CreateWorkspace")}
+      />
+      <SectionHeader title="Signed in as" />
+      <RowCard>
+        <ListRow
+          leading={<Avatar displayName={user.displayName} />}
+          title={user.displayName}
+          subtitle={user.email}
+          onPress={() => navigation.navigate("Settings")}
+        />
+      </RowCard>
+    </Screen>
+  );
+}

@@ -1,0 +1,29 @@
+import { describeError } from "@cubemark/common/api/errorMessages";
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useForm } from "react-hook-form";
+
+import { playHaptic } from "./haptics.js";
+
+/**
+ * A form whose `onSubmit(values)` calls the API. A failure keeps the typed text and appears as `error`, or on the
+ * field that `fieldsByErrorCode` names for its code.
+ */
+export function useApiForm({ schema, defaultValues, onSubmit, fieldsByErrorCode = {} }) {
+  const { control, handleSubmit, setError, formState } = useForm({ resolver: zodResolver(schema), defaultValues });
+
+  function showFailure(error) {
+    playHaptic("error");
+    const invalidField = Object.keys(error.fields ?? {}).find((name) => name in defaultValues);
+    const fieldName = fieldsByErrorCode[error.code] ?? invalidField ?? "root";
+    setError(fieldName, { message: describeError(error) });
+  }
+
+  const submit = handleSubmit((values) => onSubmit(values).catch(showFailure));
+  return {
+    control,
+    submit: () => submit(),
+    isBusy: formState.isSubmitting,
+    isDirty: formState.isDirty,
+    error: formState.errors.root?.message,
+  };
+}

@@ -1,0 +1,19 @@
+import "@expo/metro-runtime";
+import { registerRootComponent } from "expo";
+import Constants from "expo-constants";
+import { Platform } from "react-native";
+
+import { App } from "../app/src/App.js";
+import { deviceAdapters } from "../app/src/device/index.js";
+import { DEV_PORTS } from "./ports.js";
+import { getPreviewOptions } from "./previewOptions.js";
+import { browserStandIns } from "./standIns/index.js";
+
+const isBrowser = Platform.OS === "web";
+
+// The API runs on the computer that serves this bundle.
+const hostName = isBrowser ? location.hostname : Constants.expoConfig.hostUri.split(":")[0];
+const apiUrl = getPreviewOptions().apiUrl ?? `http://${hostName}:${DEV_PORTS.api}`;
+const adapters = isBrowser ? { ...deviceAdapters, ...browserStandIns } : deviceAdapters;
+
+registerRootComponent(() => <App deviceAdapters={adapters} apiUrl={apiUrl} />);
