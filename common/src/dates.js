@@ -49,3 +49,14 @@ export function formatDateTime(instant, timeZone) {
 export function formatTimestamp(instant, timeZone) {
   return formatInTimeZone(instant, timeZone, "d MMM yyyy, HH:mm:ss 'UTC'xxx");
 }
+
+/** Formats the time of an instant of today, and the date of an earlier one. */
+export function formatTimeOrDate(instant, timeZone) {
+  const isToday = getLocalDate(instant, timeZone) === getLocalDate(Date.now(), timeZone);
+  return formatInTimeZone(instant, timeZone, isToday ? "HH:mm" : "d MMM");
+}
+
+/** Formats an instant as ISO 8601 with the zone's offset, to the second. */
+export function formatIsoTimestamp(instant, timeZone) {
+  return formatInTimeZone(instant, timeZone, "yyyy-MM-dd'T'HH:mm:ssxxx");
+}

@@ -12,3 +12,25 @@ export function getMeasurementTitle({ reference, barcode, mode }) {
 export function getSensorDimensions({ sensorLengthCm, sensorWidthCm, sensorHeightCm }) {
   return sensorLengthCm ? { lengthCm: sensorLengthCm, widthCm: sensorWidthCm, heightCm: sensorHeightCm } : null;
 }
+
+const SUMMARY_KEYS = [
+  "id",
+  "mode",
+  "source",
+  ...DIMENSION_KEYS,
+  "volumeCm3",
+  "actualWeightKg",
+  "dimWeightKg",
+  "chargeableWeightKg",
+  "dimDivisor",
+  "barcode",
+  "reference",
+  "editedAfterCapture",
+  "needsVerification",
+  "capturedAt",
+];
+
+/** Returns the copy of a measurement that an inspection keeps, whatever happens to the measurement later. */
+export function createMeasurementSummary(measurement) {
+  return Object.fromEntries(SUMMARY_KEYS.map((key) => [key, measurement[key] ?? null]));
+}

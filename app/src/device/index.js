@@ -1,6 +1,19 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { randomUUID } from "expo-crypto";
+
+import { files } from "./files.js";
 import { links } from "./links.js";
+import { network } from "./network.js";
+import { sharing } from "./sharing.js";
+import { tokenStore } from "./tokenStore.js";
 
 /** The phone's real adapters. `App` receives them as a prop and provides them through `useDeviceAdapters`. */
 export const deviceAdapters = {
+  keyValueStore: AsyncStorage,
+  createId: randomUUID,
+  tokenStore,
+  network,
+  files,
+  sharing,
   links,
 };

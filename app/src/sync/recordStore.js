@@ -1,0 +1,125 @@
+import { createStore } from "zustand/vanilla";
+
+import { isPendingDeletion, isUnsent } from "./entries.js";
+import { createLock } from "./lock.js";
+import { buildRecord, compareNewestFirst, getRecordTimeMs } from "./recordView.js";
+
+function getEntryName({ workspaceId, id }) {
+  return `record/${workspaceId}/${id}`;
+}
+
+function createRow(entry) {
+  const record = buildRecord(entry);
+  return { id: entry.id, entry, record, timeMs: getRecordTimeMs(record) };
+}
+
+function listPaths(entry) {
+  return Object.values(entry?.files ?? {}).map((file) => file.path);
+}
+
+// A measurement shows its Damage badge as soon as its inspection is queued.
+function getRecordWithDamage(row) {
+  row.recordWithDamage ??= { ...row.record, hasDamage: true };
+  return row.recordWithDamage;
+}
+
+function buildWorkspaceView(rows) {
+  const unsentRows = rows.filter((row) => isUnsent(row.entry));
+  const damagedIds = new Set(unsentRows.map((row) => row.record.measurementId));
+  const view = { measurement: [], inspection: [], recordsById: new Map(), unsentRows };
+  for (const row of rows.filter(({ entry }) => !isPendingDeletion(entry)).sort(compareNewestFirst)) {
+    const record = damagedIds.has(row.id) ? getRecordWithDamage(row) : row.record;
+    view[row.entry.kind].push(record);
+    view.recordsById.set(row.id, record);
+  }
+  return view;
+}
+
+/**
+ * Holds the entries of all of a user's workspaces. Memory changes only after storage has.
+ *
+ * @param {object} options
+ * @param {(paths: string[]) => Promise<void>} options.releaseFiles Receives paths that an entry no longer refers to.
+ */
+export function createRecordStore({ partition, releaseFiles }) {
+  const rows = new Map(partition.takeValues("record").map((entry) => [entry.id, createRow(entry)]));
+  const unsentIds = new Set([...rows.values()].filter((row) => isUnsent(row.entry)).map((row) => row.id));
+  const deletedIds = new Set();
+  const workspaceViews = new Map();
+  const state = createStore(() => ({ revision: 0 }));
+  const runExclusive = createLock();
+
+  const getEntry = (id) => rows.get(id)?.entry ?? null;
+  const listUnsentEntries = () => [...unsentIds].map(getEntry);
+
+  function listRows(workspaceId) {
+    return [...rows.values()].filter((row) => !workspaceId || row.entry.workspaceId === workspaceId);
+  }
+
+  function publishChange() {
+    workspaceViews.clear();
+    state.setState(({ revision }) => ({ revision: revision + 1 }));
+  }
+
+  function commitTransitions(transitions) {
+    for (const { id, row } of transitions) {
+      if (row) rows.set(id, row);
+      else rows.delete(id);
+      if (row && isUnsent(row.entry)) unsentIds.add(id);
+      else unsentIds.delete(id);
+    }
+    if (transitions.length > 0) publishChange();
+  }
+
+  async function applyUpdates(updates) {
+    const transitions = updates
+      .map(([id, update]) => ({ id, previous: getEntry(id), next: update(getEntry(id)) }))
+      .filter(({ previous, next }) => previous !== next)
+      .map((transition) => ({ ...transition, row: transition.next && createRow(transition.next) }));
+    const writes = transitions.filter(({ next }) => next);
+    const removals = transitions.filter(({ next }) => !next);
+    await partition.writeValues(writes.map(({ next }) => [getEntryName(next), next]));
+    commitTransitions(writes);
+    await partition.removeValues(removals.map(({ previous }) => getEntryName(previous)));
+    commitTransitions(removals);
+    return transitions.flatMap(({ previous, next }) =>
+      listPaths(previous).filter((path) => !listPaths(next).includes(path)),
+    );
+  }
+
+  /** Applies `[id, update]` pairs, where `update` maps the current entry (or null) to the next one (or null). */
+  async function updateEntries(updates) {
+    const releasedPaths = await runExclusive(() => applyUpdates(updates));
+    if (releasedPaths.length > 0) await releaseFiles(releasedPaths);
+  }
+
+  return {
+    state,
+    getEntry,
+    listRows,
+    listUnsentEntries,
+    updateEntries,
+    updateEntry: (id, update) => updateEntries([[id, update]]),
+    getRecord: (id) => rows.get(id)?.record ?? null,
+    getEntryByteCount: (entry) => partition.getByteCount(getEntryName(entry)),
+    countSyncedEntries: () => rows.size - unsentIds.size,
+    countUnsentEntries: () => unsentIds.size,
+    listReferencedPaths: () => listRows().flatMap((row) => listPaths(row.entry)),
+
+    /** Returns `{measurement, inspection, recordsById, unsentRows}`: the same object until an entry changes. */
+    getWorkspaceView(workspaceId) {
+      if (!workspaceViews.has(workspaceId)) {
+        workspaceViews.set(workspaceId, buildWorkspaceView(workspaceId ? listRows(workspaceId) : []));
+      }
+      return workspaceViews.get(workspaceId);
+    },
+
+    /** Remembers deletions until the app closes, to hide those records in server pages that were fetched earlier. */
+    markDeleted(ids) {
+      ids.forEach((id) => deletedIds.add(id));
+      if (ids.length > 0) publishChange();
+    },
+
+    isDeleted: (id) => (rows.has(id) ? isPendingDeletion(getEntry(id)) : deletedIds.has(id)),
+  };
+}

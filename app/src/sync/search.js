@@ -1,0 +1,52 @@
+// Search normalisation. The server applies the same rules; common/fixtures/search.json tests both.
+const NON_ASCII = /[\u0080-\uffff]/;
+const SEPARATOR_RUN = /[\x00-\x20\x7f]+/g;
+const SYMBOLOGY_IDENTIFIER = /^\][a-z][0-9a-z]/;
+const APPLICATION_IDENTIFIER = /\(([0-9]{2,4})\)/g;
+const BARCODE_SEPARATOR = / |<gs>/g;
+const UPC_A = /^[0-9]{12}$/;
+
+function foldCase(text) {
+  if (!NON_ASCII.test(text)) return text.toLowerCase();
+  return text
+    .normalize("NFKC")
+    .toLowerCase()
+    .replace(/ς/g, "σ")
+    .replace(/ß/g, "ss")
+    .replace(/i\u0307/g, "i");
+}
+
+/** Folds case and compatibility forms, and replaces each run of spaces and control characters with one space. */
+export function normalizeText(text) {
+  return text ? foldCase(text).replace(SEPARATOR_RUN, " ").replace(/^ | $/g, "") : "";
+}
+
+/** Returns the form that Android scans, iOS scans and typed entries of one label have in common. */
+export function normalizeBarcode(barcode) {
+  const code = normalizeText(barcode)
+    .replace(SYMBOLOGY_IDENTIFIER, "")
+    .replace(APPLICATION_IDENTIFIER, "$1")
+    .replace(BARCODE_SEPARATOR, "");
+  return UPC_A.test(code) ? `0${code}` : code;
+}
+
+// No search term contains a line feed, so a match cannot span two fields.
+function buildSearchText({ reference, barcode, notes, shipmentRef }) {
+  const code = shipmentRef ?? barcode;
+  return [normalizeText(reference), normalizeBarcode(code), normalizeText(code), normalizeText(notes)].join("\n");
+}
+
+const searchTexts = new WeakMap();
+
+function getSearchText(record) {
+  if (!searchTexts.has(record)) searchTexts.set(record, buildSearchText(record));
+  return searchTexts.get(record);
+}
+
+/** Returns a predicate for the measurements or inspections that contain `query`, literally and in any case. */
+export function createSearchMatcher(query) {
+  const textTerm = normalizeText(query);
+  if (!textTerm) return () => true;
+  const terms = [textTerm, normalizeBarcode(query)].filter(Boolean);
+  return (record) => terms.some((term) => getSearchText(record).includes(term));
+}

@@ -1,0 +1,51 @@
+import { getMeasurementTitle } from "@cubemark/common/measurements";
+
+import { acknowledgeChange, isPendingDeletion } from "./entries.js";
+import { catchNotFound } from "./errors.js";
+import { buildChangeParameters, buildCreatePayload, buildInspectionPayload, buildUpdatePayload } from "./payloads.js";
+
+/** Returns `sendChange(id)`, which sends a record's first change and stores the outcome. Other failures reject. */
+export function createSender({ api, records, lostEdits, clock }) {
+  async function requestChange(entry, change, updatedAtMs) {
+    if (entry.kind === "inspection") return api.submitInspection(buildInspectionPayload(entry, change));
+    if (change.action === "create") return api.createMeasurement(buildCreatePayload(entry, change, updatedAtMs));
+    if (change.action === "update")
+      return api.updateMeasurement(entry.id, buildUpdatePayload(entry, change, updatedAtMs));
+    await api.deleteMeasurement(entry.id, buildChangeParameters(change, updatedAtMs));
+    return null;
+  }
+
+  // The notice is written before the change is removed: after a crash between the two, the replay loses again.
+  async function reportLostEdit(entry, change, code) {
+    const title = getMeasurementTitle(records.getRecord(entry.id));
+    await lostEdits.mergeValue(change.changeId, {
+      workspaceId: entry.workspaceId,
+      measurementId: entry.id,
+      title,
+      code,
+    });
+  }
+
+  async function fetchOutcome(entry, change, updatedAtMs) {
+    try {
+      return await requestChange(entry, change, updatedAtMs);
+    } catch (error) {
+      if (error.code === "measurement_purged") {
+        if (!isPendingDeletion(entry)) await reportLostEdit(entry, change, error.code);
+        return null;
+      }
+      if (error.code !== "edit_conflict") throw error;
+      await reportLostEdit(entry, change, error.code);
+      return catchNotFound(api.getMeasurement(entry.id));
+    }
+  }
+
+  return async function sendChange(id) {
+    const entry = records.getEntry(id);
+    const [change] = entry.changes;
+    const updatedAtMs = Math.max(clock.resolveTimestamp(change.timestamp), change.minUpdatedAtMs);
+    const record = await fetchOutcome(entry, change, updatedAtMs);
+    if (!record || record.deleted) records.markDeleted([id]);
+    await records.updateEntry(id, (current) => acknowledgeChange(current, { updatedAtMs, record }));
+  };
+}
