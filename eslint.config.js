@@ -34,7 +34,7 @@ export default defineConfig([
       "no-unused-vars": ["error", { ignoreRestSiblings: true }],
       "prefer-const": "error",
       "no-nested-ternary": "error",
-      "import/order": ["error", { "newlines-between": "ignore" }],
+      "import/order": ["error", { groups: ["builtin", ["external", "internal"], "parent", "sibling"] }],
     },
   },
   {
