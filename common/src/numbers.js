@@ -19,12 +19,13 @@ function getDeviceDecimalSeparator() {
   return formatNumber(0.5, { maximumFractionDigits: 1 }).includes(",") ? "," : ".";
 }
 
-// Full-width characters fold under NFKC. In both Arabic-Indic digit blocks the low four bits are the digit's value.
+// In the Arabic-Indic and full-width digit blocks, the low four bits of the code point are the digit's value.
 function normalizeDigits(text) {
   return text
-    .normalize("NFKC")
-    .replace(/[\u0660-\u0669\u06F0-\u06F9]/g, (digit) => String(digit.charCodeAt(0) & 0xf))
-    .replace(/\u066B/g, ".");
+    .replace(/[\u0660-\u0669\u06F0-\u06F9\uFF10-\uFF19]/g, (digit) => String(digit.charCodeAt(0) & 0xf))
+    .replace(/[\u066B\uFF0E]/g, ".")
+    .replace(/\uFF0C/g, ",")
+    .replace(/\s/g, " ");
 }
 
 const PLAIN_DECIMAL = /^(\d+[.,]?\d*|[.,]\d+)$/;

@@ -25,6 +25,15 @@ export async function submitSignIn(page, { email, password }) {
   await page.getByRole("button", { name: "Sign in", exact: true }).click();
 }
 
+/** Starts on Sign in. */
+export async function submitSignUp(page, { email, password }) {
+  await page.getByRole("button", { name: "Create account" }).click();
+  await page.getByRole("textbox", { name: "Name" }).fill("Operator A");
+  await page.getByRole("textbox", { name: "Email" }).fill(email);
+  await page.getByRole("textbox", { name: "Password" }).fill(password);
+  await page.getByRole("button", { name: "Create account" }).click();
+}
+
 /** Opens the app, signs `account` in and opens `workspace`, ending on Home. */
 export async function signInToApp(page, account, { workspace = account.personalWorkspace, previewOptions } = {}) {
   await openApp(page, previewOptions);
