@@ -6,3 +6,8 @@ const CONTROL_CHARACTERS = /[\u0000-\u001F\u007F-\u009F]/g;
 export function formatBarcode(barcode) {
   return barcode.replace(AIM_SYMBOLOGY_PREFIX, "").replace(GROUP_SEPARATOR, "<GS>").replace(CONTROL_CHARACTERS, " ");
 }
+
+/** Converts each `<GS>` in an edited `formatBarcode` text back to the GS1 separator. */
+export function restoreGroupSeparators(text) {
+  return text.replace(/<GS>/g, "\u001D");
+}

@@ -30,6 +30,22 @@ export const RESPONSIBLE_PARTY_LABELS = {
   unknown: "Unknown",
 };
 
+export const BARCODE_TYPE_LABELS = {
+  aztec: "Aztec",
+  codabar: "Codabar",
+  code128: "Code 128",
+  code39: "Code 39",
+  code93: "Code 93",
+  datamatrix: "Data Matrix",
+  ean13: "EAN-13",
+  ean8: "EAN-8",
+  itf14: "ITF-14",
+  pdf417: "PDF417",
+  qr: "QR code",
+  upc_a: "UPC-A",
+  upc_e: "UPC-E",
+};
+
 export const NO_BRANCH_LABEL = "No branch";
 export const REMOVED_USER_LABEL = "Removed user";
 export const VERIFY_WARNING = "Verify before operational use";

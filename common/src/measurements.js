@@ -1,5 +1,6 @@
 import { formatBarcode } from "./barcodes.js";
 import { MODE_LABELS } from "./labels.js";
+import { LIMITS } from "./limits.js";
 
 export const DIMENSION_KEYS = ["lengthCm", "widthCm", "heightCm"];
 
@@ -11,6 +12,14 @@ export function getMeasurementTitle({ reference, barcode, mode }) {
 /** Returns the dimensions that the depth sensor reported before any edit, or null for a manual entry. */
 export function getSensorDimensions({ sensorLengthCm, sensorWidthCm, sensorHeightCm }) {
   return sensorLengthCm ? { lengthCm: sensorLengthCm, widthCm: sensorWidthCm, heightCm: sensorHeightCm } : null;
+}
+
+/** True for a sensor capture with poor tracking, or with a side too short for the sensor. Edits do not clear it. */
+export function needsVerification(measurement) {
+  if (measurement.source !== "lidar") return false;
+  const sensorDimensions = getSensorDimensions(measurement) ?? measurement;
+  const hasShortSide = DIMENSION_KEYS.some((key) => sensorDimensions[key] < LIMITS.minReliableSideCm);
+  return measurement.trackingQuality === "poor" || hasShortSide;
 }
 
 const SUMMARY_KEYS = [

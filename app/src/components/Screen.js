@@ -1,10 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { colors, contentColumnStyle, sizes, spacing } from "../theme/index.js";
 import { AppText } from "./AppText.js";
 import { IconButton } from "./Button.js";
+import { FormScrollView } from "./FormScrollView.js";
 
 function ScreenHeader({ title, right }) {
   const navigation = useNavigation();
@@ -39,15 +40,13 @@ export function Screen({ title, headerRight, footer, isScrollable = true, scroll
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, insetStyle]}>
       {title !== undefined && <ScreenHeader title={title} right={headerRight} />}
       {isScrollable ? (
-        <ScrollView
+        <FormScrollView
           ref={scrollRef}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="interactive"
           refreshControl={refreshControl}
           contentContainerStyle={[contentStyle, styles.stack]}
         >
           {children}
-        </ScrollView>
+        </FormScrollView>
       ) : (
         children
       )}

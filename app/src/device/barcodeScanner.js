@@ -1,23 +1,8 @@
+import { BARCODE_TYPE_LABELS } from "@cubemark/common/labels";
 import { CameraView } from "expo-camera";
 import { StyleSheet } from "react-native";
 
-const SCANNER_SETTINGS = {
-  barcodeTypes: [
-    "aztec",
-    "codabar",
-    "code128",
-    "code39",
-    "code93",
-    "datamatrix",
-    "ean13",
-    "ean8",
-    "itf14",
-    "pdf417",
-    "qr",
-    "upc_a",
-    "upc_e",
-  ],
-};
+const SCANNER_SETTINGS = { barcodeTypes: Object.keys(BARCODE_TYPE_LABELS) };
 
 /**
  * Fills its parent with the camera picture. It needs the camera permission.

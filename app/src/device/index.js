@@ -1,9 +1,13 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
 
+import { barcodeScanner } from "./barcodeScanner.js";
+import { datePicker } from "./datePicker.js";
 import { files } from "./files.js";
 import { links } from "./links.js";
 import { network } from "./network.js";
+import { photos } from "./photos.js";
+import { printer } from "./printer.js";
 import { sharing } from "./sharing.js";
 import { tokenStore } from "./tokenStore.js";
 
@@ -15,5 +19,9 @@ export const deviceAdapters = {
   network,
   files,
   sharing,
+  photos,
+  printer,
   links,
+  barcodeScanner,
+  datePicker,
 };

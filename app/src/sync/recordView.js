@@ -1,5 +1,4 @@
-import { LIMITS } from "@cubemark/common/limits";
-import { DIMENSION_KEYS, getSensorDimensions } from "@cubemark/common/measurements";
+import { DIMENSION_KEYS, getSensorDimensions, needsVerification } from "@cubemark/common/measurements";
 import { computeWeights } from "@cubemark/common/weights";
 
 import { isUnsent, mapPhotoLists, MODEL_FILE_ID } from "./entries.js";
@@ -12,10 +11,9 @@ function hasDifferentDimensions(measurement, fields) {
 function deriveCaptureFlags(measurement) {
   const sensorDimensions = measurement.source === "lidar" ? (getSensorDimensions(measurement) ?? measurement) : null;
   if (!sensorDimensions) return { editedAfterCapture: false, needsVerification: false, hasDamage: false };
-  const hasShortSide = DIMENSION_KEYS.some((key) => sensorDimensions[key] < LIMITS.minReliableSideCm);
   return {
     editedAfterCapture: hasDifferentDimensions(measurement, sensorDimensions),
-    needsVerification: measurement.trackingQuality === "poor" || hasShortSide,
+    needsVerification: needsVerification(measurement),
     hasDamage: false,
   };
 }

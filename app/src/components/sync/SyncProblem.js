@@ -1,3 +1,4 @@
+import { describeError } from "@cubemark/common/api/errorMessages";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
@@ -10,8 +11,6 @@ import { Banner } from "../Banner.js";
 import { Button } from "../Button.js";
 import { ConfirmDialog } from "../Dialog.js";
 import { describeQueueEntry, describeSyncError } from "./queueEntries.js";
-
-const STORAGE_HINT = "Check that this phone has free storage, then try again.";
 
 function ProblemButton(buttonProps) {
   return <Button variant="plain" tone="danger" isCompact style={styles.button} {...buttonProps} />;
@@ -41,12 +40,12 @@ export function RefusalNotice({ entry }) {
   const { discardMessage } = describeQueueEntry(entry);
 
   function retryEntry() {
-    retryRecord(entry.id).catch(() => showErrorToast("Couldn't retry", STORAGE_HINT));
+    retryRecord(entry.id).catch((error) => showErrorToast("Couldn't retry", describeError(error)));
   }
 
   function discardEntry() {
     setIsConfirmingDiscard(false);
-    discardRecord(entry.id).catch(() => showErrorToast("Couldn't discard", STORAGE_HINT));
+    discardRecord(entry.id).catch((error) => showErrorToast("Couldn't discard", describeError(error)));
   }
 
   return (

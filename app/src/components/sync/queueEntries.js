@@ -25,7 +25,7 @@ export function describeQueueEntry({ kind, action, record }) {
 
 export function describeSyncError(syncError) {
   if (syncError?.code === "upload_failed") {
-    return { title: "Upload failed – retry", message: "A photo or the 3D snapshot didn't reach the server." };
+    return { title: describeError(syncError), message: "A photo or the 3D snapshot didn't reach the server." };
   }
-  return { title: "The server refused this", message: describeError(syncError) };
+  return { title: "This couldn't be sent", message: describeError(syncError) };
 }

@@ -1,0 +1,98 @@
+import { describeError } from "@cubemark/common/api/errorMessages";
+import { formatDateTime } from "@cubemark/common/dates";
+import { formatCount } from "@cubemark/common/numbers";
+import { formatDimensions } from "@cubemark/common/units";
+import { useNavigation } from "@react-navigation/native";
+
+import { Banner } from "../../components/Banner.js";
+import { Button, ButtonRow } from "../../components/Button.js";
+import { InspectionDraftNotice } from "../../components/inspections/InspectionDraftNotice.js";
+import { useDrafts } from "../../state/drafts.js";
+import { useSyncActions, useSyncStatus } from "../../state/syncStatus.js";
+import { useUnits, useWorkspace } from "../../state/workspace.js";
+import { showErrorToast } from "../../utils/toasts.js";
+
+// A record can be titled by a barcode of a thousand characters.
+const MAX_TITLE_LENGTH = 40;
+
+function QueueBanner({ isOffline, queuedCount, onPress }) {
+  const queuedText = queuedCount > 0 ? `${formatCount(queuedCount, "item")} queued` : "nothing queued";
+  if (isOffline) return <Banner icon="cloud-offline-outline" title={`Offline · ${queuedText}`} onPress={onPress} />;
+  if (queuedCount === 0) return null;
+  return <Banner tone="primary" icon="cloud-upload-outline" title={`Sending · ${queuedText}`} onPress={onPress} />;
+}
+
+function LostEditNotice({ lostEdit: { id, measurementId, title, code } }) {
+  const navigation = useNavigation();
+  const { dismissLostEdit } = useSyncActions();
+
+  function dismissNotice() {
+    dismissLostEdit(id).catch((error) => showErrorToast("Couldn't dismiss the notice", describeError(error)));
+  }
+
+  return (
+    <Banner
+      icon="git-compare-outline"
+      title={`Your change to ${title.slice(0, MAX_TITLE_LENGTH)} wasn't kept`}
+      message={describeError({ code })}
+    >
+      <ButtonRow>
+        <Button
+          title="View record"
+          variant="plain"
+          tone="warning"
+          isCompact
+          onPress={() => navigation.navigate("MeasurementDetail", { measurementId })}
+        />
+        <Button title="Dismiss" variant="plain" tone="warning" isCompact onPress={dismissNotice} />
+      </ButtonRow>
+    </Banner>
+  );
+}
+
+function MeasurementDraftNotice({ draft }) {
+  const navigation = useNavigation();
+  const { timeZone } = useWorkspace().workspace;
+  const units = useUnits();
+  const { editedRecord } = draft;
+  const measurement = editedRecord ?? draft;
+  return (
+    <Banner
+      tone="primary"
+      icon="create-outline"
+      title={editedRecord ? "Resume unsaved changes" : "Resume unsaved measurement"}
+      message={`${formatDimensions(measurement, units)} · ${formatDateTime(measurement.capturedAt, timeZone)}`}
+      onPress={() => navigation.navigate("Review", editedRecord ? { measurementId: draft.id } : { draftId: draft.id })}
+    />
+  );
+}
+
+/** Everything that needs the operator's attention, the most serious first. */
+export function HomeNotices() {
+  const navigation = useNavigation();
+  const { workspace, canCreate } = useWorkspace();
+  const { isOffline, queuedCount, refusedCount, storageError, lostEdits } = useSyncStatus();
+  const drafts = useDrafts("measurement");
+  const openQueue = () => navigation.navigate("SyncQueue");
+  return (
+    <>
+      {Boolean(storageError) && <Banner tone="danger" title="Storage problem" message={describeError(storageError)} />}
+      {workspace.isRemoved && (
+        <Banner
+          tone="danger"
+          title="You were removed from this workspace"
+          message="Your unsent work is still on this phone. Export it before you discard it."
+        />
+      )}
+      {refusedCount > 0 && (
+        <Banner tone="danger" title={`${formatCount(refusedCount, "item")} not sent`} onPress={openQueue} />
+      )}
+      <QueueBanner isOffline={isOffline} queuedCount={queuedCount} onPress={openQueue} />
+      {lostEdits.map((lostEdit) => (
+        <LostEditNotice key={lostEdit.id} lostEdit={lostEdit} />
+      ))}
+      {canCreate && drafts.map((draft) => <MeasurementDraftNotice key={draft.id} draft={draft} />)}
+      <InspectionDraftNotice />
+    </>
+  );
+}

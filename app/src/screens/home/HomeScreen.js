@@ -1,0 +1,97 @@
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "../../components/AppText.js";
+import { RowCard, cardStyle } from "../../components/Card.js";
+import { IconTile } from "../../components/Icon.js";
+import { ListRow } from "../../components/ListRow.js";
+import { MeasurementRow } from "../../components/measurements/MeasurementRow.js";
+import { useInterruptedFormRestore } from "../../components/photos/photoRequest.js";
+import { Screen } from "../../components/Screen.js";
+import { SectionHeader } from "../../components/SectionHeader.js";
+import { SkeletonRows } from "../../components/StateView.js";
+import { Touchable } from "../../components/Touchable.js";
+import { useHomeSummary } from "../../state/measurements.js";
+import { useWorkspace } from "../../state/workspace.js";
+import { spacing } from "../../theme/index.js";
+import { HomeHeader } from "./HomeHeader.js";
+import { HomeNotices } from "./HomeNotices.js";
+import { TodayCard } from "./TodayCard.js";
+
+const FIRST_STEPS = [
+  { icon: "scan-outline", title: "Measure", subtitle: "Point the phone at the cargo, or type its size." },
+  { icon: "barcode-outline", title: "Label", subtitle: "Scan its barcode, and add its weight and photos." },
+  { icon: "cloud-done-outline", title: "Save", subtitle: "It works offline too, and syncs when you're back." },
+];
+
+function Shortcut({ title, icon, tone, onPress }) {
+  return (
+    <Touchable aria-label={title} onPress={onPress} style={[cardStyle, styles.shortcut]}>
+      <IconTile name={icon} tone={tone} size={38} />
+      <AppText variant="strong" style={styles.shortcutTitle}>
+        {title}
+      </AppText>
+    </Touchable>
+  );
+}
+
+function FirstSteps() {
+  return (
+    <>
+      <SectionHeader title="How it works" />
+      <RowCard>
+        {FIRST_STEPS.map(({ icon, title, subtitle }) => (
+          <ListRow key={title} title={title} subtitle={subtitle} leading={<IconTile name={icon} tone="neutral" />} />
+        ))}
+      </RowCard>
+    </>
+  );
+}
+
+export function HomeScreen({ navigation }) {
+  useInterruptedFormRestore();
+  const { canCreate } = useWorkspace();
+  const summary = useHomeSummary();
+  const { recentMeasurements, isLoading } = summary;
+  const hasRecords = recentMeasurements.length > 0;
+  const isEmpty = !hasRecords && !isLoading;
+  const openHistory = () => navigation.navigate("History");
+
+  return (
+    <Screen>
+      <HomeHeader />
+      <HomeNotices />
+      <TodayCard summary={summary} isEmpty={isEmpty} />
+      <View style={styles.shortcuts}>
+        {canCreate && (
+          <Shortcut
+            title="New Inspection"
+            icon="clipboard-outline"
+            tone="warning"
+            onPress={() => navigation.navigate("InspectionForm", {})}
+          />
+        )}
+        <Shortcut title="History" icon="time-outline" tone="violet" onPress={openHistory} />
+      </View>
+      {!isEmpty && <SectionHeader title="Recent" actionTitle="See all" onActionPress={openHistory} />}
+      {isLoading && !hasRecords && <SkeletonRows />}
+      {hasRecords && (
+        <RowCard>
+          {recentMeasurements.map((measurement) => (
+            <MeasurementRow
+              key={measurement.id}
+              measurement={measurement}
+              onPress={() => navigation.navigate("MeasurementDetail", { measurementId: measurement.id })}
+            />
+          ))}
+        </RowCard>
+      )}
+      {isEmpty && canCreate && <FirstSteps />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  shortcuts: { flexDirection: "row", gap: spacing.md },
+  shortcut: { flex: 1, flexDirection: "row", alignItems: "center", gap: spacing.sm, padding: spacing.md },
+  shortcutTitle: { flex: 1 },
+});
