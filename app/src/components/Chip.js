@@ -6,7 +6,7 @@ import { Icon } from "./Icon.js";
 import { Touchable } from "./Touchable.js";
 
 /** A selectable pill. `role` is "radio" in a `ChipGroup`, or "checkbox" for a switch of its own. */
-export function Chip({ label, icon, isSelected, onPress, role = "checkbox" }) {
+export function Chip({ label, icon, isSelected, onPress, role = "checkbox", style }) {
   const color = isSelected ? tones.primary.onTint : colors.secondaryText;
   return (
     <Touchable
@@ -14,7 +14,7 @@ export function Chip({ label, icon, isSelected, onPress, role = "checkbox" }) {
       aria-label={label}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.chip, isSelected && styles.selectedChip]}
+      style={[styles.chip, isSelected && styles.selectedChip, style]}
     >
       {icon && <Icon name={icon} size={17} color={color} />}
       <AppText variant="strong" color={color} numberOfLines={1} style={styles.label}>

@@ -1,5 +1,7 @@
 import { useMemo } from "react";
 
+import { filterRecords } from "../sync/filters.js";
+import { useDrafts } from "./drafts.js";
 import { useActiveFilters, useRecord, useRecordList, useWorkspaceView } from "./records.js";
 import { useUserSession } from "./services.js";
 import { useOpenWorkspace } from "./workspace.js";
@@ -30,4 +32,10 @@ export function useInspection(id) {
 /** `totalCount` is null until the last page is loaded. */
 export function useInspectionList(filters) {
   return useRecordList("inspection", useActiveFilters(filters));
+}
+
+/** Lists the drafts that match the search and branch of `filters`. A draft has no submission date or inspector yet. */
+export function useInspectionDrafts({ search, branchId, ...submissionFilters }) {
+  const drafts = useDrafts("inspection");
+  return Object.values(submissionFilters).some(Boolean) ? [] : filterRecords(drafts, { search, branchId });
 }

@@ -1,3 +1,4 @@
+import { describeError } from "@cubemark/common/api/errorMessages";
 import { useEffect, useRef, useState } from "react";
 
 import { PhotoUnavailableError, createReportPdf } from "../exports/reportPdf.js";
@@ -7,7 +8,8 @@ import { useUnits, useWorkspace } from "./workspace.js";
 
 function describeExportError(error) {
   if (!(error instanceof PhotoUnavailableError)) return "Check that this phone has free storage, then try again.";
-  const advice = error.cause?.isUnreachable ? "Connect and try again." : "Try again later.";
+  if (error.cause?.code === "file_missing") return `Photo ${error.photoNumber} is missing from this phone's storage.`;
+  const advice = error.cause?.isUnreachable ? "Connect and try again." : describeError(error.cause);
   return `Photo ${error.photoNumber} isn't on this phone and couldn't be downloaded. ${advice}`;
 }
 

@@ -1,0 +1,51 @@
+import { useNavigation } from "@react-navigation/native";
+import { useEffect, useEffectEvent, useRef } from "react";
+
+import { useDraftActions } from "../../state/drafts.js";
+import { showErrorToast, showSuccessToast } from "../../utils/toasts.js";
+
+/**
+ * Saves each change of `form` as its draft. A new form that is left unchanged leaves no draft.
+ * Returns `stopAutosave()`, to be called when the draft is submitted or discarded.
+ */
+export function useDraftAutosave(form, { initialDraft, isResumed }) {
+  const navigation = useNavigation();
+  const { saveDraft, flushDrafts, discardDraft } = useDraftActions("inspection");
+  const isStoppedRef = useRef(false);
+  const hasChangedRef = useRef(false);
+
+  useEffect(() => {
+    // A correction is saved at once: its draft keeps the photos' files after the original report has been sent.
+    if (initialDraft.correctsInspectionId && !isResumed) saveDraft(initialDraft);
+    let savedJson = JSON.stringify(initialDraft);
+    return form.subscribe({
+      formState: { values: true },
+      callback() {
+        const json = JSON.stringify(form.getValues());
+        if (isStoppedRef.current || json === savedJson) return;
+        savedJson = json;
+        hasChangedRef.current = true;
+        // A copy, because the form changes its values in place.
+        saveDraft(JSON.parse(json));
+      },
+    });
+  }, [form, initialDraft, isResumed, saveDraft]);
+
+  const handleLeave = useEffectEvent(() => {
+    if (isStoppedRef.current) return;
+    if (hasChangedRef.current) {
+      flushDrafts().then(
+        () => showSuccessToast("Draft saved", "Resume it from Home or History."),
+        () => showErrorToast("The draft isn't saved yet", "Free some storage before you close Cubemark."),
+      );
+    } else if (!isResumed) {
+      discardDraft(initialDraft.id);
+    }
+  });
+
+  useEffect(() => navigation.addListener("beforeRemove", () => handleLeave()), [navigation]);
+
+  return function stopAutosave() {
+    isStoppedRef.current = true;
+  };
+}

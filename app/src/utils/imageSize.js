@@ -1,0 +1,5 @@
+/** Scales `{width, height}` down, never up, so that the longer side is at most `maxSide` pixels. */
+export function fitImageSize({ width, height }, maxSide) {
+  const scale = Math.min(1, maxSide / Math.max(width, height));
+  return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
+}
