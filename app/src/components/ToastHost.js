@@ -6,7 +6,9 @@ import { colors, radii, scaleSize, shadows, spacing, tones } from "../theme/inde
 import { AppText } from "./AppText.js";
 import { Icon } from "./Icon.js";
 
-function ToastCard({ icon, tone, title, message }) {
+function ToastCard({ icon, tone, isVisible, text1: title, text2: message }) {
+  // The library keeps a hidden toast mounted, where a screen reader would still find it.
+  if (!isVisible) return null;
   return (
     <View role="alert" aria-live="polite" style={styles.card}>
       <Icon name={icon} size={22} color={tones[tone].bright} />
@@ -25,8 +27,8 @@ function ToastCard({ icon, tone, title, message }) {
 }
 
 const TOAST_RENDERERS = {
-  success: ({ text1, text2 }) => <ToastCard icon="checkmark-circle" tone="success" title={text1} message={text2} />,
-  error: ({ text1, text2 }) => <ToastCard icon="alert-circle" tone="danger" title={text1} message={text2} />,
+  success: (toast) => <ToastCard {...toast} icon="checkmark-circle" tone="success" />,
+  error: (toast) => <ToastCard {...toast} icon="alert-circle" tone="danger" />,
 };
 
 /** Shows the notices of `utils/toasts.js`. They let touches through, so that they never slow the next action. */
