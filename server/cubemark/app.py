@@ -9,6 +9,7 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from fastapi.middleware.gzip import GZipMiddleware
 
+from cubemark.changes.watcher import SequenceWatcher
 from cubemark.context import AppContext
 from cubemark.database import create_database_engine, create_session_factory
 from cubemark.http.body_limit import BodyLimitMiddleware
@@ -30,6 +31,7 @@ GZIP_LEVEL = 4
 def create_app(settings: Settings, mailer: Mailer, media_storage: MediaStorage) -> FastAPI:
     app = create_api(run_scheduler)
     app.state.context = create_context(settings, mailer, media_storage)
+    app.state.sequence_watcher = SequenceWatcher(app.state.context.session_factory)
     register_error_handlers(app)
     add_middleware(app, settings)
     if (settings.panel_directory / "index.html").is_file():

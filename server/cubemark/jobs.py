@@ -6,7 +6,9 @@ from apscheduler.schedulers.background import BackgroundScheduler
 
 from cubemark.auth.cleanup import delete_expired_credentials
 from cubemark.context import AppContext
+from cubemark.exports.downloads import delete_expired_downloads
 from cubemark.mail.outbox import deliver_due_mail
+from cubemark.measurements.purge import purge_deleted_measurements
 from cubemark.media.cleanup import delete_expired_files
 from cubemark.scheduling import Job, run_job
 
@@ -14,6 +16,8 @@ JOB_INTERVALS: dict[Job, timedelta] = {
     deliver_due_mail: timedelta(seconds=5),
     delete_expired_files: timedelta(minutes=10),
     delete_expired_credentials: timedelta(minutes=10),
+    delete_expired_downloads: timedelta(minutes=10),
+    purge_deleted_measurements: timedelta(minutes=10),
 }
 
 

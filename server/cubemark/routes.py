@@ -6,13 +6,19 @@ from starlette.types import Lifespan
 
 from cubemark import health
 from cubemark.accounts import router as accounts
+from cubemark.activity import router as activity
 from cubemark.auth import router as auth
 from cubemark.auth.dependencies import get_current_session
 from cubemark.branches import router as branches
+from cubemark.changes import live
+from cubemark.changes import router as changes
+from cubemark.exports import router as exports
 from cubemark.inspections import router as inspections
 from cubemark.invites import router as invites
+from cubemark.measurements import router as measurements
 from cubemark.media import router as media
 from cubemark.members import router as members
+from cubemark.panel import router as panel
 from cubemark.schemas import ErrorResponse
 from cubemark.workspaces import router as workspaces
 
@@ -20,6 +26,8 @@ PUBLIC_ROUTERS: list[APIRouter] = [
     health.router,
     auth.public_router,
     invites.public_router,
+    exports.public_router,
+    live.router,
 ]
 PROTECTED_ROUTERS: list[APIRouter] = [
     auth.router,
@@ -30,6 +38,11 @@ PROTECTED_ROUTERS: list[APIRouter] = [
     invites.router,
     media.router,
     inspections.router,
+    measurements.router,
+    changes.router,
+    exports.router,
+    activity.router,
+    panel.router,
 ]
 
 

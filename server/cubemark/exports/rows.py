@@ -3,11 +3,11 @@
 import re
 from dataclasses import dataclass
 from datetime import datetime
-from typing import Literal, NamedTuple
+from typing import NamedTuple
+from uuid import UUID
 from zoneinfo import ZoneInfo
 
-LengthUnit = Literal["cm", "in"]
-WeightUnit = Literal["kg", "lb"]
+from cubemark.models.accounts import LengthUnit, WeightUnit
 
 COLUMN_NAMES = (
     *("id", "capturedAt", "mode", "L", "W", "H", "unit", "volume"),
@@ -24,7 +24,7 @@ NON_WHITESPACE_CONTROL_CHARACTER = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\x7f-
 class ExportRecord(NamedTuple):
     """A measurement with its lengths in hundredths of a centimetre and its weights in grams."""
 
-    id: str
+    id: UUID
     captured_at: datetime
     mode: str
     length: int
@@ -67,10 +67,10 @@ class ExportLocale:
 
 
 def build_row(record: ExportRecord, locale: ExportLocale) -> ExportRow:
-    length_scale = 100 if locale.length_unit == "cm" else CENTIMETRE_HUNDREDTHS_PER_INCH
-    convert_weight = convert_to_kilograms if locale.weight_unit == "kg" else convert_to_pounds
+    length_scale = 100 if locale.length_unit is LengthUnit.CM else CENTIMETRE_HUNDREDTHS_PER_INCH
+    convert_weight = convert_to_kilograms if locale.weight_unit is WeightUnit.KG else convert_to_pounds
     return ExportRow(
-        record.id,
+        str(record.id),
         record.captured_at.astimezone(locale.time_zone),
         record.mode,
         divide_to_hundredths(record.length, length_scale),

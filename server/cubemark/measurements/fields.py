@@ -42,3 +42,4 @@ Weight = Annotated[
     AfterValidator(round_weight),
     describe_range(limits.MIN_WEIGHT_KG, limits.MAX_WEIGHT_KG),
 ]
+ChargeableWeight = Annotated[Decimal, Field(max_digits=8, decimal_places=3)]

@@ -4,10 +4,12 @@ from typing import Any
 from uuid import UUID, uuid4
 
 from sqlalchemy import JSON, BigInteger, ForeignKey, Index, String
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from cubemark.clock import get_utc_now
+from cubemark.models.accounts import REMOVED_USER_NAME, User
 from cubemark.models.base import TABLE_OPTIONS, Base
+from cubemark.models.workspaces import Branch
 
 MAX_TARGET_LABEL_LENGTH = 254
 
@@ -44,3 +46,14 @@ class ActivityEvent(Base):
     after: Mapped[dict[str, Any] | None] = mapped_column(JSON(none_as_null=True))
     # When the server received the change, so that the order of the feed is also chronological.
     at: Mapped[datetime] = mapped_column(default=get_utc_now)
+
+    branch: Mapped[Branch | None] = relationship(viewonly=True)
+    user: Mapped[User | None] = relationship(viewonly=True)
+
+    @property
+    def branch_name(self) -> str | None:
+        return self.branch.name if self.branch else None
+
+    @property
+    def user_name(self) -> str:
+        return self.user.display_name if self.user else REMOVED_USER_NAME

@@ -16,10 +16,12 @@ from sqlalchemy import (
     String,
     Text,
 )
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from cubemark.limits import MAX_BARCODE_TYPE_LENGTH, MAX_REFERENCE_LENGTH
+from cubemark.models.accounts import REMOVED_USER_NAME, User
 from cubemark.models.base import TABLE_OPTIONS, Base
+from cubemark.models.workspaces import Branch
 
 MAX_SEARCH_TEXT_BYTES = 32_000
 
@@ -125,6 +127,17 @@ class Measurement(Base):
     notes: Mapped[str | None] = mapped_column(Text)
     model_file_key: Mapped[UUID | None] = mapped_column(ForeignKey("media_files.file_key"), index=True)
 
+    branch: Mapped[Branch | None] = relationship(viewonly=True)
+    creator: Mapped[User | None] = relationship(viewonly=True)
+
+    @property
+    def branch_name(self) -> str | None:
+        return self.branch.name if self.branch else None
+
+    @property
+    def created_by_name(self) -> str:
+        return self.creator.display_name if self.creator else REMOVED_USER_NAME
+
     @property
     def deleted(self) -> bool:
         return self.deleted_at is not None
@@ -177,6 +190,12 @@ class MeasurementVersion(Base):
     at: Mapped[datetime]
     before: Mapped[dict[str, Any]] = mapped_column(JSON)
     after: Mapped[dict[str, Any]] = mapped_column(JSON)
+
+    user: Mapped[User | None] = relationship(viewonly=True)
+
+    @property
+    def user_name(self) -> str:
+        return self.user.display_name if self.user else REMOVED_USER_NAME
 
 
 class MeasurementTombstone(Base):

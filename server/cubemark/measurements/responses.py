@@ -1,0 +1,25 @@
+from collections.abc import Sequence
+
+from sqlalchemy import ColumnElement, select
+from sqlalchemy.orm import Session, joinedload
+
+from cubemark.measurements.schemas import MeasurementResponse
+from cubemark.media.photos import load_photos
+from cubemark.models.measurements import Measurement
+from cubemark.models.media import PhotoParentType
+
+
+def load_measurements(session: Session, *conditions: ColumnElement[bool]) -> Sequence[Measurement]:
+    """Load the matching measurements with the branch and creator that their responses name."""
+    statement = select(Measurement).options(joinedload(Measurement.branch), joinedload(Measurement.creator))
+    return session.scalars(statement.where(*conditions)).all()
+
+
+def build_measurement_responses(session: Session, measurements: Sequence[Measurement]) -> list[MeasurementResponse]:
+    if not measurements:
+        return []
+    responses = [MeasurementResponse.model_validate(measurement) for measurement in measurements]
+    photos_by_id = load_photos(session, PhotoParentType.MEASUREMENT, [response.id for response in responses])
+    for response in responses:
+        response.photos = photos_by_id[response.id]
+    return responses
