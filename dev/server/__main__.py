@@ -10,6 +10,7 @@ from cubemark.logs import configure_logging
 from cubemark.mail.mailer import SmtpMailer
 from dev.server.database import create_database, get_database_url
 from dev.server.media_storage import FaultInjectingMediaStorage, create_fault_router
+from dev.server.seed.database import seed_database
 from dev.server.settings import create_development_settings
 
 
@@ -32,8 +33,6 @@ def run_server(arguments: argparse.Namespace) -> None:
     app = create_app(settings, SmtpMailer(settings), media_storage)
     app.include_router(create_fault_router(media_storage))
     if arguments.seed:
-        from dev.server.seed import seed_database
-
         seed_database(app.state.context)
     uvicorn.run(
         app,
