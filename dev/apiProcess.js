@@ -22,7 +22,7 @@ async function waitUntilHealthy(url, apiProcess) {
   throw new Error(`The API exited with code ${apiProcess.exitCode} before it answered ${url}/health`);
 }
 
-/** Starts the API on loopback with a new database, and returns `{url, stop}`. `stop` also drops the database. */
+/** Starts the API on loopback with a new database, and returns `{url, databaseUrl, stop}`. `stop` drops the database. */
 export async function startTemporaryApi({ port, variables, isSeeded = false, logFileDescriptor = "ignore" }) {
   const url = `http://127.0.0.1:${port}`;
   const allVariables = { DATABASE_URL: getDatabaseUrl(`cubemark_test_${randomUUID().slice(0, 8)}`), ...variables };
@@ -42,5 +42,5 @@ export async function startTemporaryApi({ port, variables, isSeeded = false, log
     await exit;
     runPythonModule(["dev.server.database", "drop"], allVariables);
   }
-  return { url, stop };
+  return { url, databaseUrl: allVariables.DATABASE_URL, stop };
 }

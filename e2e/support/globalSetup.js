@@ -49,6 +49,7 @@ export default async function startServices({ metadata, projects }) {
 
   Object.assign(process.env, {
     E2E_API_URL: api.url,
+    E2E_DATABASE_URL: api.databaseUrl,
     E2E_APP_URL: process.env.APP_PREVIEW_URL ?? `http://127.0.0.1:${appServer.address().port}`,
     E2E_APP_DIRECTORY: appDirectory,
     E2E_PANEL_DIRECTORY: panelDirectory,
