@@ -1,0 +1,3 @@
+export function joinClassNames(...classNames) {
+  return classNames.filter(Boolean).join(" ");
+}

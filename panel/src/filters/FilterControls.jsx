@@ -1,0 +1,82 @@
+import { NO_BRANCH_LABEL, REMOVED_USER_LABEL } from "@cubemark/common/labels";
+import { IoBusinessOutline, IoCheckmark, IoChevronDown, IoPersonOutline } from "react-icons/io5";
+
+import { useWorkspace } from "../workspace/workspaceContext.js";
+import styles from "./filters.module.css";
+import { NO_BRANCH_ID, REMOVED_USER_ID } from "./filterSchema.js";
+
+/** The row of a page's filter controls. It shows "Clear filters" while `hasFilters`. */
+export function FilterBar({ hasFilters, onClear, children }) {
+  return (
+    <div className={styles.bar} role="search" aria-label="Filters">
+      {children}
+      {hasFilters && (
+        <button type="button" className={styles.clear} onClick={onClear}>
+          Clear filters
+        </button>
+      )}
+    </div>
+  );
+}
+
+export function FilterRowBreak() {
+  return <span className={styles.rowBreak} />;
+}
+
+/** Selects the filter `name`. A value that is not among `options` is shown as `unknownLabel`. */
+export function SelectFilter({ name, label, allLabel, unknownLabel, icon: Icon, options, filters, onChange }) {
+  const value = filters[name] ?? "";
+  const isUnknown = value !== "" && !options.some((option) => option.value === value);
+  return (
+    <span className={styles.selectFrame} data-active={value !== ""}>
+      {Icon && <Icon size={17} aria-hidden />}
+      <select aria-label={label} value={value} onChange={(event) => onChange({ [name]: event.target.value })}>
+        <option value="">{allLabel}</option>
+        {options.map((option) => (
+          <option key={option.value} value={option.value}>
+            {option.label}
+          </option>
+        ))}
+        {isUnknown && <option value={value}>{unknownLabel}</option>}
+      </select>
+      <IoChevronDown size={14} aria-hidden />
+    </span>
+  );
+}
+
+export function BranchFilter(props) {
+  const { branches } = useWorkspace();
+  const options = [
+    ...branches.map(({ id, name, archived }) => ({ value: id, label: archived ? `${name} (archived)` : name })),
+    { value: NO_BRANCH_ID, label: NO_BRANCH_LABEL },
+  ];
+  const labels = { label: "Branch", allLabel: "All branches", unknownLabel: "Unknown branch" };
+  return <SelectFilter name="branchId" icon={IoBusinessOutline} options={options} {...labels} {...props} />;
+}
+
+export function MemberFilter(props) {
+  const { members } = useWorkspace();
+  const options = [
+    ...members.map(({ userId, displayName }) => ({ value: userId, label: displayName })),
+    { value: REMOVED_USER_ID, label: REMOVED_USER_LABEL },
+  ];
+  const labels = { allLabel: "Everyone", unknownLabel: "Former member" };
+  return <SelectFilter icon={IoPersonOutline} options={options} {...labels} {...props} />;
+}
+
+export function FlagFilter({ name, label, icon, filters, onChange }) {
+  const isActive = name in filters;
+  const Icon = isActive ? IoCheckmark : icon;
+  return (
+    <button
+      type="button"
+      className={styles.flag}
+      aria-pressed={isActive}
+      data-active={isActive}
+      onClick={() => onChange({ [name]: isActive ? null : "true" })}
+    >
+      <Icon size={15} aria-hidden />
+      {label}
+    </button>
+  );
+}

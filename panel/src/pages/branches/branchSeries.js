@@ -1,0 +1,76 @@
+// Shapes the server's counts per branch per day for the chart and the table.
+import { formatLocalDate } from "@cubemark/common/dates";
+import { NO_BRANCH_LABEL } from "@cubemark/common/labels";
+import { TONES } from "@cubemark/common/tokens";
+
+import { NO_BRANCH_ID } from "../../filters/filterSchema.js";
+import { formatDateRange, getMonthStart } from "../../filters/period.js";
+
+// Ten hues, then a lighter step of each. Neighbours in a stack differ in hue and lightness.
+const BRANCH_COLORS = [
+  ...["#2563EB", "#7C3AED", "#0E9F9A", "#F59E0B", "#DB2777", "#0EA5E9", "#65A30D", "#EA580C", "#3730A3", "#A16207"],
+  ...["#93B4FA", "#C4A7FB", "#6ED9CF", "#FCD34D", "#F6A1CB", "#8FD8FA", "#B4DD6B", "#FDB484", "#8D8BE0", "#D6B77C"],
+];
+const MAX_DAILY_DAY_COUNT = 45;
+const MAX_WEEKLY_DAY_COUNT = 210;
+const MONDAY = 1;
+
+export const INTERVAL_LABELS = { day: "Day", week: "Week", month: "Month" };
+
+const BUCKET_START_PREDICATES = {
+  day: () => true,
+  week: (localDate) => new Date(localDate).getUTCDay() === MONDAY,
+  month: (localDate) => localDate === getMonthStart(localDate),
+};
+
+export function sumValues(values) {
+  return values.reduce((sum, value) => sum + value, 0);
+}
+
+/** Returns the finest interval whose bars are still wide enough to read. */
+export function chooseInterval(dayCount) {
+  if (dayCount <= MAX_DAILY_DAY_COUNT) return "day";
+  return dayCount <= MAX_WEEKLY_DAY_COUNT ? "week" : "month";
+}
+
+/** Splits consecutive `days` into calendar days, weeks or months. The first and last bucket can be partial. */
+function listBuckets(days, interval) {
+  const startIndexes = days.flatMap((day, index) =>
+    index === 0 || BUCKET_START_PREDICATES[interval](day) ? index : [],
+  );
+  return startIndexes.map((startIndex, bucketIndex) => {
+    const endIndex = startIndexes[bucketIndex + 1] ?? days.length;
+    const range = { fromDate: days[startIndex], toDate: days[endIndex - 1] };
+    const label = interval === "day" ? formatLocalDate(range.fromDate, "EEE d MMM yyyy") : formatDateRange(range);
+    return { startIndex, endIndex, range, label };
+  });
+}
+
+/** A branch keeps its colour under every filter, because the colour follows its index in `workspaceBranches`. */
+function getBranchColor(branchId, workspaceBranches) {
+  const index = workspaceBranches.findIndex(({ id }) => id === branchId);
+  return index === -1 ? TONES.neutral.bright : BRANCH_COLORS[index % BRANCH_COLORS.length];
+}
+
+/**
+ * Returns `{buckets, series}`. Each bucket has the date `range` that it covers, and each series has the `branchId`
+ * filter of its branch and one count per bucket. The busiest branch comes first, and "No branch" last.
+ */
+export function buildBranchSeries({ days, branches }, interval, workspaceBranches) {
+  const buckets = listBuckets(days, interval);
+  const series = branches
+    .toSorted((first, second) => !first.branchId - !second.branchId || second.total - first.total)
+    .map(({ branchId, name, archived, counts, total }) => ({
+      branchId: branchId ?? NO_BRANCH_ID,
+      name: branchId ? `${name}${archived ? " (archived)" : ""}` : NO_BRANCH_LABEL,
+      color: getBranchColor(branchId, workspaceBranches),
+      counts: buckets.map(({ startIndex, endIndex }) => sumValues(counts.slice(startIndex, endIndex))),
+      total,
+    }));
+  return { buckets, series };
+}
+
+/** Returns the sum over `series` for each bucket. */
+export function listBucketTotals({ buckets, series }) {
+  return buckets.map((_, index) => sumValues(series.map(({ counts }) => counts[index])));
+}

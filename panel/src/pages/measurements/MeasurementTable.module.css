@@ -1,0 +1,50 @@
+.identity {
+  display: flex;
+  align-items: center;
+  gap: 4px 8px;
+}
+
+.identity > :first-child {
+  flex: 1;
+  min-width: 0;
+}
+
+.identity > span {
+  flex: none;
+  justify-content: flex-end;
+  max-width: 45%;
+}
+
+.secondaryWeight {
+  color: var(--color-secondary-text);
+  white-space: nowrap;
+}
+
+.timeColumn {
+  width: max(110px, 10cqw);
+}
+
+.branchColumn {
+  width: max(116px, 12cqw);
+}
+
+.dimensionsColumn {
+  width: max(204px, 17cqw);
+}
+
+.weightColumn {
+  width: max(92px, 8cqw);
+}
+
+@container (width < 860px) {
+  .identity {
+    flex-direction: column;
+    align-items: stretch;
+  }
+
+  .identity > span {
+    justify-content: flex-start;
+    max-width: none;
+    margin-left: 48px;
+  }
+}

@@ -1,0 +1,108 @@
+import { pickChangedFields } from "@cubemark/common/measurementForm";
+import { formatDimensions, formatWeight, UNITS_BY_SYSTEM } from "@cubemark/common/units";
+import { divisorSchema, workspaceNameSchema } from "@cubemark/common/validation";
+import { computeWeights } from "@cubemark/common/weights";
+import { useWatch } from "react-hook-form";
+import * as z from "zod";
+
+import { api } from "../../api/client.js";
+import { Button } from "../../components/Button.jsx";
+import { Card } from "../../components/Card.jsx";
+import { FieldRow, SelectField, TextField } from "../../components/Field.jsx";
+import { ErrorNotice, Notice } from "../../components/Notice.jsx";
+import { SegmentedControl } from "../../components/SegmentedControl.jsx";
+import { useSchemaForm } from "../../components/useSchemaForm.js";
+import { useWorkspace, useWorkspaceMutation } from "../../workspace/workspaceContext.js";
+import styles from "./team.module.css";
+
+const FORM_SCHEMA = z.object({
+  name: workspaceNameSchema,
+  unitSystem: z.string(),
+  timeZone: z.string(),
+  dimDivisor: divisorSchema,
+});
+const UNIT_SYSTEM_OPTIONS = [
+  { value: "metric", label: "Metric (cm, kg)" },
+  { value: "imperial", label: "Imperial (in, lb)" },
+];
+const DIVISOR_OPTIONS = ["5000", "6000", "4000", "3000"].map((divisor) => ({ value: divisor, label: divisor }));
+const EXAMPLE_BOX = { lengthCm: 50, widthCm: 40, heightCm: 30 };
+
+function listTimeZoneOptions(currentTimeZone) {
+  const timeZones = new Set([currentTimeZone, "UTC", ...Intl.supportedValuesOf("timeZone")]);
+  return [...timeZones].sort().map((timeZone) => ({ value: timeZone, label: timeZone.replaceAll("_", " ") }));
+}
+
+function DivisorFields({ form }) {
+  const divisorText = useWatch({ control: form.control, name: "dimDivisor" });
+  const { data: dimDivisor } = divisorSchema.safeParse(divisorText);
+  const { metric } = UNITS_BY_SYSTEM;
+  return (
+    <>
+      <FieldRow>
+        <TextField label="Divisor, in cm³ per kg" inputMode="numeric" {...form.getFieldProps("dimDivisor")} />
+        <div className={styles.presets}>
+          <SegmentedControl
+            label="Common divisors"
+            options={DIVISOR_OPTIONS}
+            value={divisorText}
+            onChange={(text) => form.setValue("dimDivisor", text, { shouldValidate: true })}
+          />
+        </div>
+      </FieldRow>
+      <Notice>
+        {dimDivisor && (
+          <strong>
+            {formatDimensions(EXAMPLE_BOX, metric)} ÷ {dimDivisor} ={" "}
+            {formatWeight(computeWeights({ ...EXAMPLE_BOX, dimDivisor }).dimWeightKg, metric)} dim weight.{" "}
+          </strong>
+        )}
+        The divisor affects new records only. Saved records keep their weights.
+      </Notice>
+    </>
+  );
+}
+
+export function WorkspaceSettingsCard() {
+  const { workspace } = useWorkspace();
+  const { name, unitSystem, timeZone, dimDivisor } = workspace;
+  const form = useSchemaForm(FORM_SCHEMA, { name, unitSystem, timeZone, dimDivisor: String(dimDivisor) });
+  const mutation = useWorkspaceMutation({
+    mutationFn: (values) => api.updateWorkspace(workspace.id, pickChangedFields(workspace, values)),
+    successMessage: "Settings saved",
+  });
+  return (
+    <Card
+      title="Workspace settings"
+      description="These apply to everyone in the workspace."
+      className={styles.narrowCard}
+    >
+      <form
+        className={styles.settingsForm}
+        noValidate
+        onSubmit={form.handleSubmit((values) => mutation.mutate(values))}
+      >
+        <TextField label="Name" {...form.getFieldProps("name")} />
+        <FieldRow>
+          <SelectField
+            label="Time zone"
+            hint="Decides which day a record counts on."
+            options={listTimeZoneOptions(timeZone)}
+            {...form.getFieldProps("timeZone")}
+          />
+          <SelectField
+            label="Default units"
+            hint="Each person can choose their own."
+            options={UNIT_SYSTEM_OPTIONS}
+            {...form.getFieldProps("unitSystem")}
+          />
+        </FieldRow>
+        <DivisorFields form={form} />
+        <ErrorNotice error={mutation.error} />
+        <Button type="submit" variant="primary" isBusy={mutation.isPending}>
+          Save settings
+        </Button>
+      </form>
+    </Card>
+  );
+}

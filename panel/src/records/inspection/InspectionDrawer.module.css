@@ -1,0 +1,9 @@
+.stack {
+  display: grid;
+  gap: 14px;
+}
+
+.noticeLink {
+  color: inherit;
+  text-decoration: underline;
+}

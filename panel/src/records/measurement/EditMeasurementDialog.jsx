@@ -1,0 +1,87 @@
+import { DIMENSION_LABELS } from "@cubemark/common/labels";
+import {
+  createMeasurementFormSchema,
+  createMeasurementFormValues,
+  pickChangedFields,
+} from "@cubemark/common/measurementForm";
+import { DIMENSION_KEYS } from "@cubemark/common/measurements";
+import { computeWeights } from "@cubemark/common/weights";
+import { useState } from "react";
+import { useWatch } from "react-hook-form";
+import { IoPencilOutline } from "react-icons/io5";
+
+import { api } from "../../api/client.js";
+import { FieldRow, SelectField, TextField } from "../../components/Field.jsx";
+import { FormDialog } from "../../components/FormDialog.jsx";
+import { useSchemaForm } from "../../components/useSchemaForm.js";
+import { listBranchOptions } from "../../workspace/branchOptions.js";
+import { useWorkspace, useWorkspaceMutation } from "../../workspace/workspaceContext.js";
+import { WeightFigures } from "./MeasurementFigures.jsx";
+
+/** Shows how the typed numbers were read, by the weights that they give. */
+function WeightPreview({ control, schema, dimDivisor }) {
+  const { data: values } = schema.safeParse(useWatch({ control }));
+  return values ? <WeightFigures values={{ ...values, ...computeWeights({ ...values, dimDivisor }) }} /> : null;
+}
+
+// A barcode scanner that emulates a keyboard ends each code with Enter.
+function ignoreEnter(event) {
+  if (event.key === "Enter") event.preventDefault();
+}
+
+export function EditMeasurementDialog({ measurement: currentMeasurement, onClose }) {
+  const { units, branches } = useWorkspace();
+  // The form is compared with the version it opened on, so that saving never reverts someone else's newer edit.
+  const [measurement] = useState(currentMeasurement);
+  const schema = createMeasurementFormSchema(measurement, units);
+  const form = useSchemaForm(schema, createMeasurementFormValues(measurement, units));
+  const mutation = useWorkspaceMutation({
+    mutationFn: (values) => {
+      const changes = pickChangedFields(measurement, values);
+      // The symbology belongs to the scanned code, not to a typed replacement.
+      if ("barcode" in changes) changes.barcodeType = null;
+      return api.updateMeasurement(measurement.id, { ...changes, baseUpdatedAt: measurement.updatedAt });
+    },
+    successMessage: "Measurement saved",
+    onSuccess: onClose,
+  });
+  return (
+    <FormDialog
+      icon={IoPencilOutline}
+      title="Edit measurement"
+      submitLabel="Save changes"
+      width={560}
+      {...{ form, mutation, onClose }}
+    >
+      <FieldRow>
+        {DIMENSION_KEYS.map((name) => (
+          <TextField
+            key={name}
+            label={DIMENSION_LABELS[name]}
+            suffix={units.lengthUnit}
+            inputMode="decimal"
+            data-autofocus
+            {...form.getFieldProps(name)}
+          />
+        ))}
+        <TextField
+          label="Actual weight"
+          suffix={units.weightUnit}
+          inputMode="decimal"
+          {...form.getFieldProps("actualWeightKg")}
+        />
+      </FieldRow>
+      <WeightPreview control={form.control} schema={schema} dimDivisor={measurement.dimDivisor} />
+      <FieldRow>
+        <TextField label="Reference" {...form.getFieldProps("reference")} />
+        <SelectField
+          label="Branch"
+          options={listBranchOptions(branches, measurement.branchId)}
+          {...form.getFieldProps("branchId")}
+        />
+      </FieldRow>
+      <TextField label="Barcode" onKeyDown={ignoreEnter} {...form.getFieldProps("barcode")} />
+      <TextField label="Notes" isMultiline rows={3} {...form.getFieldProps("notes")} />
+    </FormDialog>
+  );
+}
