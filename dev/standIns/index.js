@@ -1,5 +1,7 @@
 import { barcodeScanner } from "./barcodeScanner.js";
+import { cameraPermission, systemSettings } from "./cameraPermission.js";
 import { datePicker } from "./datePicker.js";
+import { depthSensor } from "./depthSensor/index.js";
 import { files } from "./files.js";
 import { links } from "./links.js";
 import { photos } from "./photos.js";
@@ -15,6 +17,9 @@ export const browserStandIns = {
   photos,
   printer,
   links,
+  depthSensor,
+  cameraPermission,
+  systemSettings,
   barcodeScanner,
   datePicker,
 };

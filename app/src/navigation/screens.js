@@ -1,7 +1,9 @@
+import { CaptureScreen } from "../screens/capture/CaptureScreen.js";
 import { HistoryScreen } from "../screens/history/HistoryScreen.js";
 import { HomeScreen } from "../screens/home/HomeScreen.js";
 import { InspectionDetailScreen } from "../screens/inspectionDetail/InspectionDetailScreen.js";
 import { InspectionFormScreen } from "../screens/inspectionForm/InspectionFormScreen.js";
+import { LiveMeasureScreen } from "../screens/liveMeasure/LiveMeasureScreen.js";
 import { ManualEntryScreen } from "../screens/manualEntry/ManualEntryScreen.js";
 import { MeasurementDetailScreen } from "../screens/measurementDetail/MeasurementDetailScreen.js";
 import { ReviewScreen } from "../screens/review/ReviewScreen.js";
@@ -15,6 +17,8 @@ export const WORKSPACE_SCREENS = {
   Home: HomeScreen,
   History: HistoryScreen,
   SyncQueue: SyncQueueScreen,
+  Capture: CaptureScreen,
+  LiveMeasure: LiveMeasureScreen,
   ManualEntry: ManualEntryScreen,
   Review: ReviewScreen,
   MeasurementDetail: MeasurementDetailScreen,
