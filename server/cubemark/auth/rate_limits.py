@@ -22,6 +22,16 @@ from cubemark.errors import RateLimitError
 from cubemark.models.accounts import RateLimitCounter, User
 
 DEFAULT_WINDOW = timedelta(minutes=15)
+MAX_ATTEMPTS_PER_EMAIL_AND_IP = 10
+MAX_PASSWORD_ATTEMPTS_PER_EMAIL = 50
+MAX_MAGIC_LINKS_PER_EMAIL = 30
+
+CODE_WINDOW = timedelta(days=1)
+MAX_CODE_ATTEMPTS_PER_EMAIL = 30
+
+INVITE_WINDOW = timedelta(hours=1)
+MAX_INVITES_PER_INVITER = 200
+MAX_INVITES_PER_RECIPIENT = 10
 
 
 @dataclass(frozen=True)
@@ -49,14 +59,14 @@ class ClientLimits:
         return [self._build_ip_limit("token")]
 
     def get_password_limits(self, email: str) -> list[RateLimit]:
-        return self._build_email_limits("password", email, 100, DEFAULT_WINDOW)
+        return self._build_email_limits("password", email, MAX_PASSWORD_ATTEMPTS_PER_EMAIL, DEFAULT_WINDOW)
 
     def get_magic_link_limits(self, email: str) -> list[RateLimit]:
-        return self._build_email_limits("magic", email, 30, DEFAULT_WINDOW)
+        return self._build_email_limits("magic", email, MAX_MAGIC_LINKS_PER_EMAIL, DEFAULT_WINDOW)
 
     def get_code_limits(self, email: str) -> list[RateLimit]:
         """Codes are short, so guesses count for a day. The link and the password work regardless."""
-        return self._build_email_limits("code", email, 30, timedelta(days=1))
+        return self._build_email_limits("code", email, MAX_CODE_ATTEMPTS_PER_EMAIL, CODE_WINDOW)
 
     def _build_ip_limit(self, action: str) -> RateLimit:
         return RateLimit(f"{action} ip={self.ip_address}", self.ip_rate_limit)
@@ -64,7 +74,7 @@ class ClientLimits:
     def _build_email_limits(self, action: str, email: str, max_count: int, window: timedelta) -> list[RateLimit]:
         return [
             self._build_ip_limit(action),
-            RateLimit(f"{action} ip={self.ip_address} email={email}", 10),
+            RateLimit(f"{action} ip={self.ip_address} email={email}", MAX_ATTEMPTS_PER_EMAIL_AND_IP),
             RateLimit(f"{action} email={email}", max_count, window),
         ]
 
@@ -78,8 +88,8 @@ Limits = Annotated[ClientLimits, Depends(get_client_limits)]
 
 def get_invite_limits(inviter: User, email: str) -> list[RateLimit]:
     return [
-        RateLimit(f"invite user={inviter.id}", 200, timedelta(hours=1)),
-        RateLimit(f"invite user={inviter.id} email={email}", 10, timedelta(hours=1)),
+        RateLimit(f"invite user={inviter.id}", MAX_INVITES_PER_INVITER, INVITE_WINDOW),
+        RateLimit(f"invite user={inviter.id} email={email}", MAX_INVITES_PER_RECIPIENT, INVITE_WINDOW),
     ]
 
 

@@ -1,3 +1,4 @@
+import re
 from uuid import UUID
 
 from pydantic import TypeAdapter
@@ -5,6 +6,7 @@ from sqlalchemy import ColumnElement, and_, func, or_, select
 from sqlalchemy.orm import Session
 
 from cubemark.inspections.schemas import InspectionQuery
+from cubemark.measurements.filtering import build_reference_conditions
 from cubemark.measurements.search import build_search_terms
 from cubemark.models.inspections import DamageItem, Inspection
 from cubemark.models.workspaces import Workspace
@@ -13,6 +15,8 @@ from cubemark.schemas import UtcDatetime
 from cubemark.workspaces.dates import build_date_conditions
 
 CURSOR_ADAPTER = TypeAdapter(tuple[UtcDatetime, UUID])
+# The clients print the first eight digits of the id as the report number, such as DR-1A2B-3C4D.
+REPORT_NUMBER_PATTERN = re.compile(r"DR-([0-9A-F]{4})-([0-9A-F]{4})", re.IGNORECASE | re.ASCII)
 
 
 def list_inspections(
@@ -21,7 +25,7 @@ def list_inspections(
     """Return one page, newest first, and the cursor of the next."""
     statement = (
         select(Inspection)
-        .where(Inspection.workspace_id == workspace.id, *build_conditions(query), *build_damage_conditions(query))
+        .where(Inspection.workspace_id == workspace.id, *build_conditions(query))
         .where(*build_date_conditions(Inspection.submitted_at, workspace.time_zone, query.from_date, query.to_date))
         .order_by(Inspection.submitted_at.desc(), Inspection.id.desc())
         .limit(query.limit + 1)
@@ -33,18 +37,23 @@ def list_inspections(
 
 
 def build_conditions(query: InspectionQuery) -> list[ColumnElement[bool]]:
-    id_filters = (
-        (Inspection.branch_id, query.branch_id),
-        (Inspection.created_by, query.created_by),
-        (Inspection.measurement_id, query.measurement_id),
-    )
-    # The keywords "none" and "removed" both select NULL.
-    conditions = [
-        column == value if isinstance(value, UUID) else column.is_(None) for column, value in id_filters if value
+    return [
+        *build_reference_conditions(Inspection.branch_id, query.branch_id),
+        *build_reference_conditions(Inspection.created_by, query.created_by),
+        *build_reference_conditions(Inspection.measurement_id, query.measurement_id),
+        *build_search_conditions(query.search or ""),
+        *build_damage_conditions(query),
     ]
-    if terms := build_search_terms(query.search or ""):
-        conditions.append(or_(*(func.instr(Inspection.search_text, term.encode()) > 0 for term in terms)))
-    return conditions
+
+
+def build_search_conditions(search: str) -> list[ColumnElement[bool]]:
+    alternatives: list[ColumnElement[bool]] = [
+        func.instr(Inspection.search_text, term.encode()) > 0 for term in build_search_terms(search)
+    ]
+    if report_number := REPORT_NUMBER_PATTERN.fullmatch(search):
+        id_prefix = "".join(report_number.groups())
+        alternatives.append(Inspection.id.between(UUID(id_prefix.ljust(32, "0")), UUID(id_prefix.ljust(32, "f"))))
+    return [or_(*alternatives)] if alternatives else []
 
 
 def build_damage_conditions(query: InspectionQuery) -> list[ColumnElement[bool]]:

@@ -6,6 +6,7 @@ from pydantic import Field
 
 from cubemark.limits import MAX_DAMAGE_ITEM_COUNT
 from cubemark.measurements.fields import Dimension, Weight
+from cubemark.measurements.schemas import BranchFilter, UserFilter
 from cubemark.media.schemas import PhotoInputs, PhotoResponse
 from cubemark.models.inspections import DamageType, ResponsibleParty, Severity
 from cubemark.models.measurements import MeasurementMode, MeasurementSource
@@ -78,8 +79,8 @@ class InspectionQuery(PageQuery):
     search: OptionalSearch = None
     from_date: LocalDate | None = None
     to_date: LocalDate | None = None
-    branch_id: UUID | Literal["none"] | None = None
-    created_by: UUID | Literal["removed"] | None = None
+    branch_id: BranchFilter = None
+    created_by: UserFilter = None
     measurement_id: UUID | None = None
     damage_type: DamageType | None = None
     severity: Severity | None = None

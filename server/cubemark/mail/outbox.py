@@ -30,18 +30,26 @@ def enqueue_mail(session: Session, kind: MailKind, target_id: UUID) -> None:
 
 
 def deliver_due_mail(context: AppContext) -> None:
-    """Send due entries until none is left or one fails."""
-    with context.session_factory() as session:
-        while entry := claim_entry(session):
-            try:
-                send_entry(session, context, entry)
-            except OSError as error:
-                logger.warning("Mail %s failed on attempt %d: %r", entry.id, entry.attempt_count, error)
-                if not is_permanent_refusal(error):
-                    schedule_retry(session, entry)
-                    return
-            session.execute(delete(OutboxEntry).where(OutboxEntry.id == entry.id))
-            session.commit()
+    """Send due entries until none is left or one has to be retried."""
+    while True:
+        with context.session_factory() as session:
+            entry = claim_entry(session)
+            if entry is None or not deliver_entry(session, context, entry):
+                return
+
+
+def deliver_entry(session: Session, context: AppContext, entry: OutboxEntry) -> bool:
+    """Return whether the entry has left the outbox."""
+    try:
+        send_entry(session, context, entry)
+    except OSError as error:
+        logger.warning("Mail %s failed on attempt %d: %r", entry.id, entry.attempt_count, error)
+        if not is_permanent_refusal(error):
+            schedule_retry(session, entry)
+            return False
+    session.execute(delete(OutboxEntry).where(OutboxEntry.id == entry.id))
+    session.commit()
+    return True
 
 
 def claim_entry(session: Session) -> OutboxEntry | None:

@@ -173,3 +173,11 @@ def build_inspection(actor, workspace_id, **fields):
 
 def create_inspection(actor, workspace_id, **fields):
     return read_json(actor.post("/inspections", json=build_inspection(actor, workspace_id, **fields)))
+
+
+def update_row(session, model, row_id, **values):
+    """Set columns that the API cannot, such as an expiry time."""
+    row = session.get_one(model, UUID(row_id), populate_existing=True)
+    for name, value in values.items():
+        setattr(row, name, value)
+    session.commit()

@@ -3,6 +3,7 @@ from dataclasses import dataclass
 from email.message import EmailMessage
 
 from cubemark.mail.outbox import deliver_due_mail
+from tests.support.factories import build_actor
 
 
 @dataclass
@@ -54,3 +55,13 @@ class Mailbox:
 
     def read_latest(self, recipient):
         return self.read_all(recipient)[-1]
+
+
+def request_magic_mail(client, mailbox, email, /, **fields):
+    assert client.post("/auth/magic", json={"email": email, **fields}).status_code == 202
+    return mailbox.read_latest(email)
+
+
+def sign_in_by_magic_link(client, mailbox, email):
+    token = request_magic_mail(client, mailbox, email).token
+    return build_actor(client, client.post("/auth/magic/verify", json={"token": token}))
