@@ -1,3 +1,4 @@
+import { getDeviceTimeZone } from "@cubemark/common/dates";
 import { useMutation } from "@tanstack/react-query";
 import { IoDesktopOutline, IoLogInOutline } from "react-icons/io5";
 import { useNavigate } from "react-router";
@@ -14,7 +15,7 @@ export function MagicLinkPage() {
   const { token, client } = useLinkParams();
   const navigate = useNavigate();
   const verification = useMutation({
-    mutationFn: () => api.verifyMagicLink({ token }),
+    mutationFn: () => api.verifyMagicLink({ token, timeZone: getDeviceTimeZone() }),
     onSuccess: (session, options) => {
       startSession(session.token, options);
       navigate("/", { replace: true });

@@ -1,3 +1,4 @@
+import { getDeviceTimeZone } from "@cubemark/common/dates";
 import { currentPasswordSchema, emailSchema, mailCodeSchema } from "@cubemark/common/validation";
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
@@ -90,7 +91,7 @@ function EmailStep({ email, isResettingPassword, onChange }) {
 function CodeStep({ email, isResettingPassword, onChange }) {
   const form = useSchemaForm(CODE_FORM_SCHEMA, { code: "" });
   const verification = useMutation({
-    mutationFn: ({ code }) => api.verifyMagicLink({ email, code }),
+    mutationFn: ({ code }) => api.verifyMagicLink({ email, code, timeZone: getDeviceTimeZone() }),
     onSuccess: ({ token }) => startSession(token, { isResettingPassword }),
   });
   const resend = useMutation({
@@ -102,7 +103,7 @@ function CodeStep({ email, isResettingPassword, onChange }) {
     <AuthCard
       icon={IoMailOpenOutline}
       title="Check your email"
-      message={`If ${email} has an account, a link and a code are on their way. They work for 15 minutes.`}
+      message={`A link and a code are on their way to ${email}. They work for 15 minutes.`}
     >
       <AuthForm form={form} mutation={verification} submitLabel="Continue">
         <TextField

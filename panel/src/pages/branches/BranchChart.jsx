@@ -1,100 +1,99 @@
-import { formatLocalDate } from "@cubemark/common/dates";
 import { formatNumber } from "@cubemark/common/numbers";
-import { COLORS } from "@cubemark/common/tokens";
-import { useNavigate } from "react-router";
-import { Bar, BarChart, CartesianGrid, Tooltip, XAxis, YAxis } from "recharts";
+import { useState } from "react";
+import { Link } from "react-router";
 
 import styles from "./BranchChart.module.css";
 import { BranchName } from "./BranchName.jsx";
-import { sumValues } from "./branchSeries.js";
+import { listBucketTotals } from "./branchSeries.js";
+import { listBucketLabels, listCountTicks } from "./chartAxes.js";
 
-const AXIS_PROPS = { axisLine: false, tickLine: false, tick: { fill: COLORS.mutedText, fontSize: 12 } };
-const MIN_SEPARATED_SIZE = { width: 8, height: 4 };
-const SEGMENT_GAP = 1.5;
-
-/** One branch's part of a bar. Segments too small for a gap and rounded corners are drawn solid. */
-function BarSegment({ x, y, width, height, fill }) {
-  if (!height) return null;
-  const gap = width >= MIN_SEPARATED_SIZE.width && height >= MIN_SEPARATED_SIZE.height ? SEGMENT_GAP : 0;
-  return <rect className={styles.segment} {...{ x, y, width, fill }} height={height - gap} rx={gap * 2} />;
-}
-
-function BucketTooltip({ payload, series }) {
-  const bucket = payload?.[0]?.payload;
-  if (!bucket) return null;
-  const rows = series.filter(({ branchId }) => bucket[branchId] > 0);
+function BucketTooltip({ label, total, segments, activeBranchId, side }) {
   return (
-    <div className={styles.tooltip}>
+    <div className={styles.tooltip} data-side={side}>
       <p>
-        <strong>{bucket.label}</strong>
-        <strong>{formatNumber(sumValues(rows.map(({ branchId }) => bucket[branchId])))}</strong>
+        <strong>{label}</strong>
+        <strong>{formatNumber(total)}</strong>
       </p>
-      {rows.map((row) => (
-        <p key={row.branchId}>
-          <BranchName series={row} />
-          {formatNumber(bucket[row.branchId])}
+      {segments.map((segment) => (
+        <p key={segment.branchId} data-active={segment.branchId === activeBranchId}>
+          <BranchName series={segment} />
+          {formatNumber(segment.count)}
         </p>
       ))}
     </div>
   );
 }
 
-/** Stacked bars per bucket. Selecting a segment opens `getRecordsPath(filters)`; the table does so by keyboard. */
+function BucketColumn({ bucket, axisLabel, segments, total, axisMax, tooltipSide, getRecordsPath }) {
+  const [hover, setHover] = useState(null);
+  return (
+    <div
+      className={styles.column}
+      onPointerOver={({ target }) => setHover({ branchId: target.dataset.branchId })}
+      onPointerLeave={() => setHover(null)}
+    >
+      <div className={styles.bar} style={{ height: `${(100 * total) / axisMax}%` }} aria-hidden>
+        {segments.map(({ branchId, color, count }) => (
+          <Link
+            key={branchId}
+            to={getRecordsPath({ ...bucket.range, branchId })}
+            tabIndex={-1}
+            data-branch-id={branchId}
+            style={{ flexGrow: count, "--segment-color": color }}
+          />
+        ))}
+      </div>
+      <span className={styles.columnLabel}>{axisLabel}</span>
+      {hover && (
+        <BucketTooltip
+          label={bucket.label}
+          activeBranchId={hover.branchId}
+          side={tooltipSide}
+          {...{ total, segments }}
+        />
+      )}
+    </div>
+  );
+}
+
+/** Stacked bars whose segments link to their records. The table offers the same links to the keyboard. */
 export function BranchChart({ buckets, series, interval, getRecordsPath }) {
-  const navigate = useNavigate();
-  const activeSeries = series.filter(({ total }) => total > 0);
-  const rows = buckets.map(({ range, label }, index) => ({
-    ...range,
-    label,
-    ...Object.fromEntries(activeSeries.map(({ branchId, counts }) => [branchId, counts[index]])),
-  }));
+  const totals = listBucketTotals({ buckets, series });
+  const ticks = listCountTicks(Math.max(...totals));
+  const axisLabels = listBucketLabels(buckets, interval);
+  const listSegments = (index) =>
+    series.map((entry) => ({ ...entry, count: entry.counts[index] })).filter(({ count }) => count > 0);
   return (
     <>
-      <div className={styles.plot}>
-        <BarChart
-          responsive
-          className={styles.chart}
-          data={rows}
-          margin={{ top: 8, right: 0, bottom: 0, left: 0 }}
-          barCategoryGap="18%"
-          maxBarSize={56}
-          aria-label={`Measurements per branch per ${interval}`}
-        >
-          <CartesianGrid vertical={false} stroke={COLORS.divider} />
-          <XAxis
-            dataKey="fromDate"
-            height={26}
-            minTickGap={6}
-            interval="equidistantPreserveStart"
-            tickFormatter={(localDate) => formatLocalDate(localDate, interval === "month" ? "MMM" : "d MMM")}
-            {...AXIS_PROPS}
-          />
-          <YAxis width="auto" allowDecimals={false} tickFormatter={(count) => formatNumber(count)} {...AXIS_PROPS} />
-          <Tooltip
-            cursor={{ fill: COLORS.page }}
-            isAnimationActive={false}
-            wrapperStyle={{ zIndex: 3 }}
-            content={<BucketTooltip series={activeSeries} />}
-          />
-          {activeSeries.map(({ branchId, color }) => (
-            <Bar
-              key={branchId}
-              dataKey={branchId}
-              stackId="branches"
-              fill={color}
-              shape={BarSegment}
-              isAnimationActive={false}
-              onClick={({ payload: { fromDate, toDate } }) => navigate(getRecordsPath({ fromDate, toDate, branchId }))}
+      <div className={styles.chart} role="img" aria-label={`Bar chart of measurements per branch per ${interval}`}>
+        <div className={styles.countAxis}>
+          {ticks.map((tick) => (
+            <span key={tick}>{formatNumber(tick)}</span>
+          ))}
+        </div>
+        <div className={styles.plot} style={{ "--step-count": ticks.length - 1 }}>
+          {buckets.map((bucket, index) => (
+            <BucketColumn
+              key={bucket.range.fromDate}
+              bucket={bucket}
+              axisLabel={axisLabels[index]}
+              segments={listSegments(index)}
+              total={totals[index]}
+              axisMax={ticks.at(-1)}
+              tooltipSide={index < buckets.length / 2 ? "right" : "left"}
+              getRecordsPath={getRecordsPath}
             />
           ))}
-        </BarChart>
+        </div>
       </div>
       <ul className={styles.legend} aria-label="Legend">
-        {activeSeries.map((entry) => (
-          <li key={entry.branchId}>
-            <BranchName series={entry} />
-          </li>
-        ))}
+        {series
+          .filter(({ total }) => total > 0)
+          .map((entry) => (
+            <li key={entry.branchId}>
+              <BranchName series={entry} />
+            </li>
+          ))}
       </ul>
     </>
   );
