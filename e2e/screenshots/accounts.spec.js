@@ -108,7 +108,11 @@ test("settings screens", async ({ page, saveScreenshot }) => {
 
 test("settings of a viewer with long names", async ({ page, saveScreenshot }) => {
   const company = await createCompany({ name: LONG_NAME, unitSystem: "imperial" });
-  await signInToApp(page, await addMember(company, "viewer", { displayName: LONG_NAME }), company);
+  await signInToApp(
+    page,
+    await addMember(company, "viewer", { displayName: "Night shift supervisor, dock doors 12 to 24" }),
+    company,
+  );
   await pressButton(page, "Settings");
   await saveScreenshot("settings-viewer-long-text");
 });

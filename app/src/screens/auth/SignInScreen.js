@@ -34,42 +34,51 @@ export function SignInScreen({ navigation }) {
 
   return (
     <Screen>
-      <WelcomeCard />
-      {Boolean(expiredEmail) && (
-        <Banner
-          tone="primary"
-          title="Your session has ended"
-          message="Sign in again. Unsent work is kept on this device."
-        />
-      )}
-      <Card>
-        <EmailField control={control} />
-        <PasswordField control={control} name="password" label="Password" enterKeyHint="go" onSubmitEditing={submit} />
-        {Boolean(error) && <Banner tone="danger" title={error} />}
-        <Button title="Sign in" isBusy={isBusy} onPress={submit} style={styles.submitButton} />
-        <Button
-          title="Email me a sign-in link"
-          icon="mail-outline"
-          variant="tinted"
-          onPress={() => navigation.navigate("EmailLink", { email, isReset: false })}
-        />
-        <Button
-          title="Forgot password?"
-          variant="plain"
-          isCompact
-          onPress={() => navigation.navigate("EmailLink", { email, isReset: true })}
-          style={styles.forgotButton}
-        />
-      </Card>
-      <View style={styles.signUpRow}>
-        <AppText color={colors.mutedText}>New to Cubemark?</AppText>
-        <Button title="Create account" variant="plain" isCompact onPress={() => navigation.navigate("SignUp")} />
+      <View style={styles.column}>
+        <WelcomeCard />
+        {Boolean(expiredEmail) && (
+          <Banner
+            tone="primary"
+            title="Your session has ended"
+            message="Sign in again. Unsent work is kept on this device."
+          />
+        )}
+        <Card>
+          <EmailField control={control} />
+          <PasswordField
+            control={control}
+            name="password"
+            label="Password"
+            enterKeyHint="go"
+            onSubmitEditing={submit}
+          />
+          {Boolean(error) && <Banner tone="danger" title={error} />}
+          <Button title="Sign in" isBusy={isBusy} onPress={submit} style={styles.submitButton} />
+          <Button
+            title="Email me a sign-in link"
+            icon="mail-outline"
+            variant="tinted"
+            onPress={() => navigation.navigate("EmailLink", { email, isReset: false })}
+          />
+          <Button
+            title="Forgot password?"
+            variant="plain"
+            isCompact
+            onPress={() => navigation.navigate("EmailLink", { email, isReset: true })}
+            style={styles.forgotButton}
+          />
+        </Card>
+        <View style={styles.signUpRow}>
+          <AppText color={colors.mutedText}>New to Cubemark?</AppText>
+          <Button title="Create account" variant="plain" isCompact onPress={() => navigation.navigate("SignUp")} />
+        </View>
       </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  column: { flexGrow: 1, justifyContent: "center", gap: spacing.md },
   submitButton: { marginTop: spacing.xs },
   forgotButton: { marginTop: -spacing.xs, marginBottom: -spacing.sm },
   signUpRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "center" },

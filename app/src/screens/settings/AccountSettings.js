@@ -1,7 +1,8 @@
 import { useState } from "react";
 
+import { Avatar } from "../../components/Avatar.js";
 import { RowCard } from "../../components/Card.js";
-import { ActionRow } from "../../components/ListRow.js";
+import { ActionRow, ListRow } from "../../components/ListRow.js";
 import { SectionHeader } from "../../components/SectionHeader.js";
 import { useSession } from "../../state/session.js";
 import { DeleteAccountDialog, DisplayNameDialog, PasswordDialog } from "./AccountDialogs.js";
@@ -23,13 +24,12 @@ export function AccountSettings() {
     <>
       <SectionHeader title="Account" />
       <RowCard>
-        <ActionRow
-          icon="person-outline"
-          title="Your name"
-          value={user.displayName}
+        <ListRow
+          leading={<Avatar displayName={user.displayName} />}
+          title={user.displayName}
+          subtitle={user.email}
           onPress={() => setDialogName("name")}
         />
-        <ActionRow icon="mail-outline" title="Email" value={user.email} />
         <ActionRow icon="key-outline" title="Change password" onPress={() => setDialogName("password")} />
         <ActionRow icon="log-out-outline" title="Sign out" onPress={() => setDialogName("signOut")} />
         <ActionRow icon="trash-outline" tone="danger" title="Delete account" onPress={() => setDialogName("delete")} />

@@ -28,14 +28,10 @@ export function TimeZoneScreen({ navigation }) {
     onError: (error) => showErrorToast("Time zone not changed", describeError(error)),
   });
 
-  const isCurrent = ({ name }) => name === workspace.timeZone;
-  const matches = searchTimeZones(searchText);
-  const timeZones = [...matches.filter(isCurrent), ...matches.filter((timeZone) => !isCurrent(timeZone))];
-
   function renderStatus(timeZone) {
     if (change.isPending && change.variables === timeZone.name)
       return <ActivityIndicator color={tones.primary.solid} />;
-    return isCurrent(timeZone) && <Icon name="checkmark-circle" size={24} color={tones.primary.solid} />;
+    return timeZone.isCurrent && <Icon name="checkmark-circle" size={24} color={tones.primary.solid} />;
   }
 
   return (
@@ -50,7 +46,7 @@ export function TimeZoneScreen({ navigation }) {
         />
       </View>
       <FlatList
-        data={timeZones}
+        data={searchTimeZones(searchText, workspace.timeZone)}
         keyExtractor={({ name }) => name}
         keyboardShouldPersistTaps="handled"
         style={styles.list}

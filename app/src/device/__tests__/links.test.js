@@ -1,0 +1,24 @@
+import * as Linking from "expo-linking";
+
+import { links } from "../links.js";
+
+jest.mock("expo-linking", () => ({ getLinkingURL: jest.fn(), addEventListener: jest.fn() }));
+
+const URL = "cubemark://magic?token=abc";
+
+beforeEach(() => jest.resetAllMocks());
+
+test("the link of a cold start is delivered at once", () => {
+  const onUrl = jest.fn();
+  Linking.getLinkingURL.mockReturnValue(URL);
+  links.subscribe(onUrl);
+  expect(onUrl.mock.calls).toEqual([[URL]]);
+});
+
+test("a link opened while the app runs is delivered", () => {
+  const onUrl = jest.fn();
+  links.subscribe(onUrl);
+  const [, emitEvent] = Linking.addEventListener.mock.calls[0];
+  emitEvent({ url: URL });
+  expect(onUrl.mock.calls).toEqual([[URL]]);
+});
