@@ -1,6 +1,6 @@
 """Creating a measurement. The client chooses the id, which makes a replay recognisable."""
 
-from decimal import Decimal
+from functools import partial
 from uuid import UUID
 
 from sqlalchemy.exc import IntegrityError
@@ -11,12 +11,11 @@ from cubemark.limits import MIN_RELIABLE_SIDE_CM
 from cubemark.measurements.access import MeasurementPurgedError, find_measurement, find_workspace_id
 from cubemark.measurements.client_time import clamp_to_now
 from cubemark.measurements.derived import build_search_row, update_derived_columns
-from cubemark.measurements.events import get_feed_values, record_measurement_event
+from cubemark.measurements.group_commit import GroupCommitter
+from cubemark.measurements.insertion import PendingMeasurement, commit_measurements
 from cubemark.measurements.schemas import EditableValues, MeasurementCreate
-from cubemark.measurements.totals import add_to_totals
-from cubemark.media.photos import attach_photos, require_model_file
+from cubemark.media.photos import build_photo_rows, require_files
 from cubemark.models.accounts import User
-from cubemark.models.activity import ActivityAction
 from cubemark.models.measurements import (
     Measurement,
     MeasurementSource,
@@ -28,13 +27,14 @@ from cubemark.models.measurements import (
 from cubemark.models.media import PhotoParentType
 from cubemark.models.workspaces import Membership, Role
 from cubemark.workspaces.access import require_branch, require_membership, require_role, resolve_dim_divisor
-from cubemark.workspaces.sequence import advance_sequence
 
 EDITABLE_FIELDS = set(EditableValues.model_fields)
+CREATION_VERSION_SEQUENCE = 0
+GROUP_COMMITTER: GroupCommitter[PendingMeasurement] = GroupCommitter()
 
 
 def create_measurement(session: Session, user: User, request: MeasurementCreate) -> tuple[Measurement, bool]:
-    """Return the stored measurement and whether this call created it."""
+    """Commit the measurement. Return the stored record and whether this call created it."""
     membership = require_membership(session, user, request.workspace_id)
     stored = find_replayed_measurement(session, request)
     # A user who became a viewer after the first attempt must still learn that it succeeded.
@@ -43,20 +43,16 @@ def create_measurement(session: Session, user: User, request: MeasurementCreate)
     if stored:
         return stored, False
 
-    dim_divisor = resolve_dim_divisor(session, membership.workspace, request.dim_divisor)
-    measurement = build_measurement(request, user.id, dim_divisor)
-    if request.branch_id:
-        measurement.branch = require_branch(session, request.workspace_id, request.branch_id)
+    pending = prepare_measurement(session, membership, request)
     try:
-        insert_measurement(session, membership, measurement, request)
+        GROUP_COMMITTER.submit(request.workspace_id, pending, partial(commit_measurements, session))
     except IntegrityError:
         # A retry overlapped its first attempt, which has committed by now.
-        session.rollback()
         stored = find_replayed_measurement(session, request)
         if stored is None:
             raise
         return stored, False
-    return measurement, True
+    return pending.measurement, True
 
 
 def find_replayed_measurement(session: Session, request: MeasurementCreate) -> Measurement | None:
@@ -69,6 +65,29 @@ def find_replayed_measurement(session: Session, request: MeasurementCreate) -> M
     if measurement is None:
         raise MeasurementPurgedError
     return measurement
+
+
+def prepare_measurement(session: Session, actor: Membership, request: MeasurementCreate) -> PendingMeasurement:
+    """Check the request's references and build its rows, which needs no lock."""
+    workspace_id = actor.workspace_id
+    require_files(session, workspace_id, request.photos, request.model_file_key)
+    dim_divisor = resolve_dim_divisor(session, actor.workspace, request.dim_divisor)
+    measurement = build_measurement(request, actor.user_id, dim_divisor)
+    measurement.branch = require_branch(session, workspace_id, request.branch_id) if request.branch_id else None
+    measurement.creator = actor.user
+    version = MeasurementVersion(
+        measurement_id=measurement.id,
+        sequence=CREATION_VERSION_SEQUENCE,
+        workspace_id=workspace_id,
+        user_id=actor.user_id,
+        kind=VersionKind.CREATED,
+        outcome=VersionOutcome.APPLIED,
+        at=measurement.updated_at,
+        before={},
+        after=request.model_dump(mode="json", by_alias=True, include=EDITABLE_FIELDS, exclude_defaults=True),
+    )
+    photo_rows = build_photo_rows(workspace_id, PhotoParentType.MEASUREMENT, measurement.id, request.photos)
+    return PendingMeasurement(actor, measurement, [version, build_search_row(measurement), *photo_rows])
 
 
 def build_measurement(request: MeasurementCreate, creator_id: UUID, dim_divisor: int) -> Measurement:
@@ -108,53 +127,3 @@ def set_sensor_values(measurement: Measurement, request: MeasurementCreate) -> N
     measurement.needs_verification = (
         request.tracking_quality is TrackingQuality.POOR or min(sensor_sides) < MIN_RELIABLE_SIDE_CM
     )
-
-
-def insert_measurement(
-    session: Session, actor: Membership, measurement: Measurement, request: MeasurementCreate
-) -> None:
-    """Write the measurement and its dependent rows. The rows are built first, to hold the workspace lock briefly."""
-    search_row = build_search_row(measurement)
-    version = MeasurementVersion(
-        measurement_id=measurement.id,
-        workspace_id=measurement.workspace_id,
-        user_id=actor.user_id,
-        kind=VersionKind.CREATED,
-        outcome=VersionOutcome.APPLIED,
-        at=measurement.updated_at,
-        before={},
-        after=request.model_dump(mode="json", by_alias=True, include=EDITABLE_FIELDS, exclude_defaults=True),
-    )
-
-    event_count = 2 if measurement.edited_after_capture else 1
-    measurement.sequence = version.sequence = advance_sequence(session, measurement.workspace_id, event_count)
-    if request.model_file_key:
-        require_model_file(session, measurement.workspace_id, request.model_file_key)
-    attach_photos(session, measurement.workspace_id, PhotoParentType.MEASUREMENT, measurement.id, request.photos)
-    add_to_totals(session, measurement)
-    session.add_all([measurement, search_row, version])
-    record_creation_events(session, actor, measurement, measurement.sequence - event_count + 1)
-    session.flush()
-
-
-def record_creation_events(session: Session, actor: Membership, measurement: Measurement, first_sequence: int) -> None:
-    created, edited = ActivityAction.MEASUREMENT_CREATED, ActivityAction.MEASUREMENT_EDITED
-    values = get_feed_values(measurement)
-    record_measurement_event(session, actor, created, measurement, sequence=first_sequence, after=values)
-    if measurement.edited_after_capture:
-        before = get_corrected_sensor_sides(measurement)
-        after = {name: values[name] for name in before}
-        record_measurement_event(
-            session, actor, edited, measurement, sequence=first_sequence + 1, before=before, after=after
-        )
-
-
-def get_corrected_sensor_sides(measurement: Measurement) -> dict[str, float]:
-    sides: dict[str, tuple[Decimal | None, Decimal]] = {
-        "lengthCm": (measurement.sensor_length_cm, measurement.length_cm),
-        "widthCm": (measurement.sensor_width_cm, measurement.width_cm),
-        "heightCm": (measurement.sensor_height_cm, measurement.height_cm),
-    }
-    return {
-        name: float(sensor) for name, (sensor, entered) in sides.items() if sensor is not None and sensor != entered
-    }

@@ -145,7 +145,7 @@ def apply_changes(
         unlink_inspections(session, measurement.workspace_id, measurement.id)
     else:
         measurement.deleted_at = None
-        add_to_totals(session, measurement)
+        add_to_totals(session, [measurement])
         session.merge(build_search_row(measurement))
 
 

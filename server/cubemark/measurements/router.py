@@ -36,8 +36,6 @@ def create_measurement(
     body: MeasurementCreate, session: DatabaseSession, user: CurrentUser, response: Response
 ) -> MeasurementResponse:
     measurement, is_new = creation.create_measurement(session, user, body)
-    # Releases the workspace lock before the response is built.
-    session.commit()
     if not is_new:
         response.status_code = status.HTTP_200_OK
     return build_measurement_responses(session, [measurement])[0]

@@ -1,5 +1,6 @@
 """Maintenance of `MeasurementTotal`, in the transaction that changes a measurement and under the workspace lock."""
 
+from collections.abc import Iterable
 from datetime import date
 from decimal import Decimal
 from typing import Any
@@ -30,8 +31,8 @@ ADD_TO_TOTALS = text(
 ).bindparams(*(bindparam(column.name, type_=column.type) for column in MeasurementTotal.__table__.columns))
 
 
-def add_to_totals(session: Session, measurement: Measurement) -> None:
-    session.execute(ADD_TO_TOTALS, build_delta(measurement, 1))
+def add_to_totals(session: Session, measurements: Iterable[Measurement]) -> None:
+    session.execute(ADD_TO_TOTALS, [build_delta(measurement, 1) for measurement in measurements])
 
 
 def subtract_from_totals(session: Session, measurement: Measurement) -> None:

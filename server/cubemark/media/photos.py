@@ -5,7 +5,7 @@ from collections.abc import Collection, Sequence
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, insert, select, update
+from sqlalchemy import delete, select, update
 from sqlalchemy.orm import Session
 
 from cubemark.clock import get_utc_now
@@ -14,39 +14,46 @@ from cubemark.media.schemas import PhotoInput, PhotoResponse
 from cubemark.models.media import ContentType, MediaFile, Photo, PhotoParentType
 
 UNATTACHED_LIFETIME = timedelta(days=30)
-IMAGE_CONTENT_TYPES = (ContentType.JPEG, ContentType.PNG)
+IMAGE_CONTENT_TYPES = [ContentType.JPEG, ContentType.PNG]
+MODEL_CONTENT_TYPES = [ContentType.PLY]
 
 
 def require_files(
-    session: Session, workspace_id: UUID, file_keys: set[UUID], content_types: Collection[ContentType], field: str
+    session: Session, workspace_id: UUID, photos: Sequence[PhotoInput], model_file_key: UUID | None = None
 ) -> None:
-    """Check that the workspace owns the files. The shared lock keeps the cleanup job from removing them."""
-    statement = (
-        select(MediaFile.content_type)
-        .where(MediaFile.file_key.in_(file_keys), MediaFile.workspace_id == workspace_id)
-        .with_for_update(read=True)
+    """Check that the workspace owns the files and that each has the type for its use.
+
+    If the cleanup job removes one afterwards, the foreign key fails the request, and its retry is refused here.
+    """
+    uses = [("photos", photo.file_key, IMAGE_CONTENT_TYPES) for photo in photos]
+    if model_file_key:
+        uses.append(("modelFileKey", model_file_key, MODEL_CONTENT_TYPES))
+    if not uses:
+        return
+    statement = select(MediaFile.file_key, MediaFile.content_type).where(
+        MediaFile.file_key.in_([file_key for _, file_key, _ in uses]), MediaFile.workspace_id == workspace_id
     )
-    stored_types = session.scalars(statement).all()
-    if len(stored_types) < len(file_keys):
-        raise InvalidInputError("unknown_file_key", "A fileKey is not an upload of this workspace.", field)
-    if any(content_type not in content_types for content_type in stored_types):
-        raise InvalidInputError("unsupported_media", f"{field} accepts only {', '.join(content_types)}.", field)
+    stored_types = dict(session.execute(statement).all())
+    for field, file_key, content_types in uses:
+        if file_key not in stored_types:
+            raise InvalidInputError("unknown_file_key", "A fileKey is not an upload of this workspace.", field)
+        if stored_types[file_key] not in content_types:
+            raise InvalidInputError("unsupported_media", f"{field} accepts only {', '.join(content_types)}.", field)
 
 
-def require_model_file(session: Session, workspace_id: UUID, file_key: UUID) -> None:
-    require_files(session, workspace_id, {file_key}, [ContentType.PLY], "modelFileKey")
+def build_photo_rows(
+    workspace_id: UUID, parent_type: PhotoParentType, parent_id: UUID, photos: Sequence[PhotoInput]
+) -> list[Photo]:
+    parent_values = {"workspace_id": workspace_id, "parent_type": parent_type, "parent_id": parent_id}
+    return [Photo(**parent_values, **photo.model_dump(), position=index) for index, photo in enumerate(photos)]
 
 
 def attach_photos(
     session: Session, workspace_id: UUID, parent_type: PhotoParentType, parent_id: UUID, photos: Sequence[PhotoInput]
 ) -> None:
     """Store the photos of a parent that has none."""
-    if not photos:
-        return
-    require_files(session, workspace_id, {photo.file_key for photo in photos}, IMAGE_CONTENT_TYPES, "photos")
-    parent_values = {"workspace_id": workspace_id, "parent_type": parent_type, "parent_id": parent_id}
-    rows = [{**parent_values, **photo.model_dump(), "position": index} for index, photo in enumerate(photos)]
-    session.execute(insert(Photo), rows)
+    require_files(session, workspace_id, photos)
+    session.add_all(build_photo_rows(workspace_id, parent_type, parent_id, photos))
 
 
 def detach_photos(session: Session, parent_type: PhotoParentType, parent_id: UUID) -> list[UUID]:

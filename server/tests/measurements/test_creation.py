@@ -1,4 +1,5 @@
 from datetime import UTC, datetime
+from functools import partial
 from uuid import uuid4
 
 import pytest
@@ -174,3 +175,17 @@ def test_references_to_another_workspace_are_refused_and_nothing_is_stored(team,
 
     assert [read_error(response)[1] for response in responses] == ["unknown_branch", *["unknown_file_key"] * 2]
     assert read_json(query_workspace(team, "/measurements/summary"))["count"] == 0
+
+
+def test_concurrent_creates_each_get_their_own_record_and_events(team):
+    actors = [team.owner, team.member] * 4
+    creates = [
+        partial(create_measurement, actor, team.workspace_id, **SENSOR_VALUES, heightCm=30 + index % 3)
+        for index, actor in enumerate(actors)
+    ]
+
+    records = run_concurrently(*creates)
+
+    assert [record["createdBy"] for record in records] == [actor.id for actor in actors]
+    assert records == [read_json(get_measurement(team.owner, record)) for record in records]
+    assert len(list_events(team)) == len(records) + sum(record["editedAfterCapture"] for record in records)
