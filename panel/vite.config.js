@@ -5,8 +5,6 @@ export default defineConfig({
   base: "/admin/",
   plugins: [react()],
   build: {
-    // The content security policy allows fonts from the server only, not from data URIs.
-    assetsInlineLimit: 0,
     // three.js is one chunk of about 550 kB, loaded only with a 3D snapshot.
     chunkSizeWarningLimit: 700,
   },

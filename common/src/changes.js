@@ -31,6 +31,7 @@ const FIELD_DEFINITIONS = [
   { key: "branchId", label: "Branch", format: formatBranch, emptyText: NO_BRANCH_LABEL },
   { key: "notes", label: "Notes", format: String },
   { key: "photos", label: "Photos", format: (photos) => formatCount(photos.length, "photo") },
+  { key: "deleted", label: "Status", format: (isDeleted) => (isDeleted ? "Deleted" : "Active") },
   { key: "role", label: "Role", format: (role) => ROLE_LABELS[role] },
 ];
 

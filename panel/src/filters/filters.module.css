@@ -2,13 +2,16 @@
   display: flex;
   flex-wrap: wrap;
   align-items: center;
-  gap: 8px;
+  column-gap: 8px;
+  margin-block: -4px;
 }
 
-/* The negative margin cancels the row gap that this empty row would add. */
+.bar > :not(.rowBreak, [popover]) {
+  margin-block: 4px;
+}
+
 .rowBreak {
   flex-basis: 100%;
-  margin-top: -8px;
 }
 
 .control,

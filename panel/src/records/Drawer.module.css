@@ -67,6 +67,7 @@
   gap: 12px;
   padding: 16px 20px 24px;
   overflow-y: auto;
+  overscroll-behavior: contain;
   outline-offset: -2px;
 }
 

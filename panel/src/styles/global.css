@@ -4,12 +4,8 @@
   --page-gap: 16px;
   --border: 1px solid var(--color-divider);
 
-  scrollbar-gutter: stable;
+  overflow-y: scroll;
   background: var(--color-page);
-}
-
-:root:has(dialog[open]) {
-  overflow: hidden;
 }
 
 *,

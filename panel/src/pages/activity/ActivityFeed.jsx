@@ -11,7 +11,7 @@ import { useNow } from "../../workspace/useNow.js";
 import { useWorkspace } from "../../workspace/workspaceContext.js";
 import { formatAge, groupEventsByDay } from "./activityEvents.js";
 import styles from "./ActivityFeed.module.css";
-import { EventRow } from "./EventRow.jsx";
+import { CompactEventRow, EventRow } from "./EventRow.jsx";
 import { ReadingGuard } from "./ReadingGuard.jsx";
 import { useActivityEvents } from "./useActivityEvents.js";
 
@@ -36,15 +36,14 @@ export function LiveBadge() {
   );
 }
 
-function EventList({ events, loadedSequence, isCompact, formatEventTime }) {
+function EventList({ events, loadedSequence, row: Row, formatEventTime }) {
   return (
     <ol>
       {events.map((event) => (
-        <EventRow
+        <Row
           key={event.id}
           event={event}
           timeText={formatEventTime(event.at)}
-          isCompact={isCompact}
           isNew={event.sequence > loadedSequence}
         />
       ))}
@@ -57,7 +56,7 @@ function CompactEventList({ events, loadedSequence }) {
   const nowMs = useNow();
   return (
     <EventList
-      isCompact
+      row={CompactEventRow}
       events={events.slice(0, COMPACT_EVENT_COUNT)}
       loadedSequence={loadedSequence}
       formatEventTime={(instant) => formatAge(instant, nowMs, timeZone)}
@@ -72,6 +71,7 @@ function DailyEventList({ events, loadedSequence }) {
     <div key={group.localDate} className={styles.day}>
       <h2>{formatDayHeading(group.localDate, todayDate)}</h2>
       <EventList
+        row={EventRow}
         events={group.events}
         loadedSequence={loadedSequence}
         formatEventTime={(instant) => formatTime(instant, timeZone)}

@@ -40,18 +40,25 @@
   text-transform: uppercase;
 }
 
-.event {
+.day {
+  container-type: inline-size;
+}
+
+.event,
+.compactEvent {
   display: flex;
   gap: 12px;
   padding: 10px 0;
   border-bottom: var(--border);
+  line-height: 1.35;
 }
 
-.day .event {
+.event {
+  align-items: center;
   padding-inline: 20px;
 }
 
-.event[data-new="true"] {
+:is(.event, .compactEvent)[data-new="true"] {
   animation: highlight 2.5s ease-out;
 }
 
@@ -65,26 +72,43 @@
   scroll-margin-top: 60px;
 }
 
-.event time {
+.event time,
+.branch {
   flex: none;
-  width: 44px;
   color: var(--color-muted-text);
   font-size: 13px;
+}
+
+.event time {
+  width: 42px;
   font-variant-numeric: tabular-nums;
-  line-height: 34px;
 }
 
-.event > div {
-  display: flex;
+.branch {
+  width: 14%;
+  overflow: hidden;
+  text-align: right;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+
+.description,
+.compactEvent > div {
+  display: grid;
   flex: 1;
-  flex-direction: column;
-  justify-content: center;
-  min-width: 0;
-  line-height: 1.35;
+  grid-template-columns: minmax(0, 1fr);
+  align-items: center;
 }
 
-.event > div > :not(p) {
+:is(.description, .compactEvent > div) > :not(p) {
   margin-block: 4px;
+}
+
+@container (width >= 860px) {
+  .description {
+    grid-template-columns: repeat(2, minmax(0, 1fr));
+    column-gap: 16px;
+  }
 }
 
 .sentence {
@@ -105,4 +129,8 @@
   color: var(--color-muted-text);
   font-size: 13px;
   overflow-wrap: anywhere;
+}
+
+.facts strong {
+  color: var(--color-text);
 }

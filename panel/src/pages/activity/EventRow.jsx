@@ -1,5 +1,5 @@
 import { listFieldChanges } from "@cubemark/common/changes";
-import { ROLE_LABELS } from "@cubemark/common/labels";
+
 import { formatDimensions, formatWeight } from "@cubemark/common/units";
 import { memo } from "react";
 
@@ -13,47 +13,75 @@ import styles from "./ActivityFeed.module.css";
 const ACTION_VIEWS = {
   measurement_created: { verb: "measured", fallbackLabel: "an item", kind: "measurement", tone: "primary" },
   measurement_edited: { verb: "edited", fallbackLabel: "a measurement", kind: "measurement", tone: "violet" },
-  measurement_deleted: { verb: "deleted", fallbackLabel: "a measurement", tone: "neutral" },
+  measurement_deleted: { verb: "deleted", fallbackLabel: "a measurement", kind: "measurement", tone: "neutral" },
   inspection_submitted: { verb: "reported damage on", fallbackLabel: "a shipment", kind: "inspection", tone: "danger" },
   member_invited: { verb: "invited", fallbackLabel: "a new member", tone: "success" },
   role_changed: { verb: "changed the role of", fallbackLabel: "a member", tone: "success" },
 };
 
-function listEventFacts({ action, branchName, before, after }, { units, isCompact }) {
-  const values = { measurement_created: after, measurement_deleted: before }[action];
-  return [
-    branchName,
-    values && !isCompact && formatDimensions(values, units),
-    values && formatWeight(values.chargeableWeightKg, units),
-    action === "member_invited" && after && `As ${ROLE_LABELS[after.role].toLowerCase()}`,
-  ];
+function EventSentence({ event }) {
+  const { verb, fallbackLabel, kind } = ACTION_VIEWS[event.action];
+  const label = event.targetLabel ?? fallbackLabel;
+  return (
+    <p className={styles.sentence}>
+      <strong>{event.userName}</strong> {verb}{" "}
+      {kind ? (
+        <RecordLink kind={kind} id={event.targetId}>
+          {label}
+        </RecordLink>
+      ) : (
+        <strong>{label}</strong>
+      )}
+    </p>
+  );
 }
 
-/** `timeText` ends the line of facts in a compact row, and has a column of its own otherwise. */
-export const EventRow = memo(function EventRow({ event, timeText, isCompact, isNew }) {
+/** What an event changed or found, as chips. */
+function EventChips({ event }) {
   const { units, branches } = useWorkspace();
-  const { verb, fallbackLabel, kind, tone } = ACTION_VIEWS[event.action];
-  const label = event.targetLabel ?? fallbackLabel;
-  const facts = [...listEventFacts(event, { units, isCompact }), isCompact && timeText].filter(Boolean);
+  if (event.after?.items) return <DamageBadges items={event.after.items} />;
+  if (event.action === "measurement_created") return null;
+  return <FieldChanges changes={listFieldChanges(event, { units, branches })} />;
+}
+
+/** Returns the dimensions and weight of a created or deleted measurement. A purge erases them. */
+function getMeasuredValues({ action, before, after }) {
+  return { measurement_created: after, measurement_deleted: before }[action];
+}
+
+export const CompactEventRow = memo(function CompactEventRow({ event, timeText, isNew }) {
+  const { units } = useWorkspace();
+  const values = getMeasuredValues(event);
+  const facts = [event.branchName, values && formatWeight(values.chargeableWeightKg, units), timeText];
+  return (
+    <li className={styles.compactEvent} data-new={isNew}>
+      <Avatar name={event.userName} tone={ACTION_VIEWS[event.action].tone} />
+      <div>
+        <EventSentence event={event} />
+        <EventChips event={event} />
+        <p className={styles.facts}>{facts.filter(Boolean).join(" · ")}</p>
+      </div>
+    </li>
+  );
+});
+
+export const EventRow = memo(function EventRow({ event, timeText, isNew }) {
+  const { units } = useWorkspace();
+  const values = getMeasuredValues(event);
   return (
     <li className={styles.event} data-new={isNew}>
-      {!isCompact && <time dateTime={event.at}>{timeText}</time>}
-      <Avatar name={event.userName} tone={tone} />
-      <div>
-        <p className={styles.sentence}>
-          <strong>{event.userName}</strong> {verb}{" "}
-          {kind ? (
-            <RecordLink kind={kind} id={event.targetId}>
-              {label}
-            </RecordLink>
-          ) : (
-            <strong>{label}</strong>
-          )}
-        </p>
-        {event.after?.items && <DamageBadges items={event.after.items} />}
-        {event.before && <FieldChanges changes={listFieldChanges(event, { units, branches })} />}
-        {facts.length > 0 && <p className={styles.facts}>{facts.join(" · ")}</p>}
+      <time dateTime={event.at}>{timeText}</time>
+      <Avatar name={event.userName} tone={ACTION_VIEWS[event.action].tone} />
+      <div className={styles.description}>
+        <EventSentence event={event} />
+        <EventChips event={event} />
+        {values && (
+          <p className={styles.facts}>
+            {formatDimensions(values, units)} · <strong>{formatWeight(values.chargeableWeightKg, units)}</strong>
+          </p>
+        )}
       </div>
+      <p className={styles.branch}>{event.branchName}</p>
     </li>
   );
 });

@@ -8,10 +8,6 @@
   font-size: 15px;
 }
 
-:root:has(.layout) {
-  scrollbar-gutter: auto;
-}
-
 .main {
   display: flex;
   flex-direction: column;

@@ -1,6 +1,6 @@
 import { listOptions } from "@cubemark/common/labels";
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
-import { useMemo } from "react";
+
 import { IoBarChartOutline } from "react-icons/io5";
 import { Link } from "react-router";
 
@@ -50,10 +50,7 @@ function useReportQuery(name, fetchReport, scope) {
 function CountCards({ report, scope, selectedInterval, onChange }) {
   const { workspace, branches } = useWorkspace();
   const interval = selectedInterval ?? chooseInterval(countDays(scope));
-  const { buckets, series } = useMemo(
-    () => buildBranchSeries(report, interval, branches),
-    [report, interval, branches],
-  );
+  const { buckets, series } = buildBranchSeries(report, interval);
   const getRecordsPath = ({ branchId = scope.branchId, ...range }) =>
     getPagePath(workspace.id, "measurements", { ...scope, ...range, branchId });
   const viewProps = { buckets, series, interval, getRecordsPath };

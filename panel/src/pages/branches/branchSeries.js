@@ -6,11 +6,12 @@ import { TONES } from "@cubemark/common/tokens";
 import { NO_BRANCH_ID } from "../../filters/filterSchema.js";
 import { formatDateRange, getMonthStart } from "../../filters/period.js";
 
-// Ten hues, then a lighter step of each. Neighbours in a stack differ in hue and lightness.
-const BRANCH_COLORS = [
-  ...["#2563EB", "#7C3AED", "#0E9F9A", "#F59E0B", "#DB2777", "#0EA5E9", "#65A30D", "#EA580C", "#3730A3", "#A16207"],
-  ...["#93B4FA", "#C4A7FB", "#6ED9CF", "#FCD34D", "#F6A1CB", "#8FD8FA", "#B4DD6B", "#FDB484", "#8D8BE0", "#D6B77C"],
-];
+// Neighbours in a stack differ in hue.
+const STRONG_COLORS = ["#2563EB", "#7C3AED", "#0E9F9A", "#F59E0B", "#DB2777", "#0EA5E9", "#65A30D", "#EA580C"];
+const LIGHT_COLORS = ["#93B4FA", "#C4A7FB", "#6ED9CF", "#FCD34D", "#F6A1CB", "#8FD8FA", "#B4DD6B", "#FDB484"];
+const DARK_COLORS = ["#1E3A8A", "#581C87", "#115E59", "#92400E", "#831843", "#075985", "#3F6212", "#9A3412"];
+const BRANCH_COLORS = [...STRONG_COLORS, ...LIGHT_COLORS, ...DARK_COLORS];
+
 const MAX_DAILY_DAY_COUNT = 45;
 const MAX_WEEKLY_DAY_COUNT = 210;
 const MONDAY = 1;
@@ -46,24 +47,18 @@ function listBuckets(days, interval) {
   });
 }
 
-/** A branch keeps its colour under every filter, because the colour follows its index in `workspaceBranches`. */
-function getBranchColor(branchId, workspaceBranches) {
-  const index = workspaceBranches.findIndex(({ id }) => id === branchId);
-  return index === -1 ? TONES.neutral.bright : BRANCH_COLORS[index % BRANCH_COLORS.length];
-}
-
 /**
  * Returns `{buckets, series}`. Each bucket has the date `range` that it covers, and each series has the `branchId`
  * filter of its branch and one count per bucket. The busiest branch comes first, and "No branch" last.
  */
-export function buildBranchSeries({ days, branches }, interval, workspaceBranches) {
+export function buildBranchSeries({ days, branches }, interval) {
   const buckets = listBuckets(days, interval);
   const series = branches
     .toSorted((first, second) => !first.branchId - !second.branchId || second.total - first.total)
-    .map(({ branchId, name, archived, counts, total }) => ({
+    .map(({ branchId, name, archived, counts, total }, index) => ({
       branchId: branchId ?? NO_BRANCH_ID,
       name: branchId ? `${name}${archived ? " (archived)" : ""}` : NO_BRANCH_LABEL,
-      color: getBranchColor(branchId, workspaceBranches),
+      color: branchId ? BRANCH_COLORS[index % BRANCH_COLORS.length] : TONES.neutral.bright,
       counts: buckets.map(({ startIndex, endIndex }) => sumValues(counts.slice(startIndex, endIndex))),
       total,
     }));

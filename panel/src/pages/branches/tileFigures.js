@@ -10,7 +10,7 @@ const LARGE_WEIGHT_SUFFIXES = { kg: " t", lb: "k lb" };
 /** Formats a total weight to fit a tile: in tonnes or thousands of pounds from 10,000 units. */
 export function formatTotalWeight(weightKg, { weightUnit }) {
   const weight = convertFromStored(weightKg, weightUnit);
-  if (weight < 10_000) return `${formatNumber(weight, { maximumFractionDigits: 1 })} ${weightUnit}`;
+  if (weight < 10_000) return `${formatNumber(weight, { maximumFractionDigits: weight < 1000 ? 1 : 0 })} ${weightUnit}`;
   const maximumFractionDigits = weight < 1_000_000 ? 1 : 0;
   return `${formatNumber(weight / 1000, { maximumFractionDigits })}${LARGE_WEIGHT_SUFFIXES[weightUnit]}`;
 }

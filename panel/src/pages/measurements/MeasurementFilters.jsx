@@ -1,5 +1,5 @@
 import { listOptions, MODE_LABELS, SOURCE_LABELS } from "@cubemark/common/labels";
-import { IoAlertCircleOutline, IoPencilOutline, IoTrendingUpOutline, IoWarningOutline } from "react-icons/io5";
+import { IoAlertCircleOutline, IoCreateOutline, IoTrendingUpOutline, IoWarningOutline } from "react-icons/io5";
 
 import { BranchFilter, FilterRowBreak, FlagFilter, MemberFilter, SelectFilter } from "../../filters/FilterControls.jsx";
 import { createKeyPredicate, isBranchId, isFlag, isText, isUserId } from "../../filters/filterSchema.js";
@@ -8,7 +8,7 @@ import { PeriodFilter } from "../../filters/PeriodFilter.jsx";
 import { SearchFilter } from "../../filters/SearchFilter.jsx";
 
 const FLAGS = [
-  { name: "edited", label: "Edited by hand", icon: IoPencilOutline },
+  { name: "edited", label: "Edited by hand", icon: IoCreateOutline },
   { name: "dimAboveActual", label: "Dim above actual", icon: IoTrendingUpOutline },
   { name: "hasDamage", label: "Has damage", icon: IoWarningOutline },
   { name: "needsVerification", label: "Needs verifying", icon: IoAlertCircleOutline },

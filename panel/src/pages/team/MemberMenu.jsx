@@ -1,7 +1,7 @@
 import { pickChangedFields } from "@cubemark/common/measurementForm";
 import { canManageMember } from "@cubemark/common/roles";
 import { useState } from "react";
-import { IoEllipsisHorizontal, IoPencilOutline, IoPersonRemoveOutline, IoSwapHorizontal } from "react-icons/io5";
+import { IoEllipsisHorizontal, IoCreateOutline, IoPersonRemoveOutline, IoSwapHorizontal } from "react-icons/io5";
 import * as z from "zod";
 
 import { api } from "../../api/client.js";
@@ -26,7 +26,7 @@ function EditMemberDialog({ member, onClose }) {
     onSuccess: onClose,
   });
   return (
-    <FormDialog icon={IoPencilOutline} title={member.displayName} submitLabel="Save" {...{ form, mutation, onClose }}>
+    <FormDialog icon={IoCreateOutline} title={member.displayName} submitLabel="Save" {...{ form, mutation, onClose }}>
       {workspace.type === "company" && <RoleField form={form} />}
       <SelectField
         label="Default branch"
@@ -90,7 +90,7 @@ export function MemberMenu({ member }) {
           <IconButton label={`Manage ${member.displayName}`} icon={IoEllipsisHorizontal} {...triggerProps} />
         )}
       >
-        <MenuItem label="Change role or branch" icon={IoPencilOutline} onClick={() => setDialogName("edit")} />
+        <MenuItem label="Change role or branch" icon={IoCreateOutline} onClick={() => setDialogName("edit")} />
         {!isSelf && workspace.role === "owner" && (
           <MenuItem label="Transfer ownership" icon={IoSwapHorizontal} onClick={() => setDialogName("transfer")} />
         )}

@@ -40,7 +40,10 @@ function FigureCells({ figures, range, maxMeasurementCount }) {
   const { displayName, measurementCount, editedCount, inspectionCount, lastActivityAt } = figures;
   const userId = figures.userId ?? REMOVED_USER_ID;
   const getPath = (page, filters) => getPagePath(workspace.id, page, { ...range, createdBy: userId, ...filters });
-  const editedPercentage = formatNumber((100 * editedCount) / (measurementCount || 1), { maximumFractionDigits: 1 });
+  const editedPercentage = formatNumber((100 * editedCount) / (measurementCount || 1), {
+    minimumFractionDigits: 1,
+    maximumFractionDigits: 1,
+  });
   return (
     <>
       <td data-numeric>

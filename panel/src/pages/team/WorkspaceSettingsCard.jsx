@@ -1,7 +1,6 @@
+import { describeDivisorExample, DIVISOR_PRESET_OPTIONS } from "@cubemark/common/divisors";
 import { pickChangedFields } from "@cubemark/common/measurementForm";
-import { formatDimensions, formatWeight, UNITS_BY_SYSTEM } from "@cubemark/common/units";
 import { divisorSchema, workspaceNameSchema } from "@cubemark/common/validation";
-import { computeWeights } from "@cubemark/common/weights";
 import { useWatch } from "react-hook-form";
 import * as z from "zod";
 
@@ -25,8 +24,6 @@ const UNIT_SYSTEM_OPTIONS = [
   { value: "metric", label: "Metric (cm, kg)" },
   { value: "imperial", label: "Imperial (in, lb)" },
 ];
-const DIVISOR_OPTIONS = ["5000", "6000", "4000", "3000"].map((divisor) => ({ value: divisor, label: divisor }));
-const EXAMPLE_BOX = { lengthCm: 50, widthCm: 40, heightCm: 30 };
 
 function listTimeZoneOptions(currentTimeZone) {
   const timeZones = new Set([currentTimeZone, "UTC", ...Intl.supportedValuesOf("timeZone")]);
@@ -36,7 +33,7 @@ function listTimeZoneOptions(currentTimeZone) {
 function DivisorFields({ form }) {
   const divisorText = useWatch({ control: form.control, name: "dimDivisor" });
   const { data: dimDivisor } = divisorSchema.safeParse(divisorText);
-  const { metric } = UNITS_BY_SYSTEM;
+
   return (
     <>
       <FieldRow>
@@ -44,7 +41,7 @@ function DivisorFields({ form }) {
         <div className={styles.presets}>
           <SegmentedControl
             label="Common divisors"
-            options={DIVISOR_OPTIONS}
+            options={DIVISOR_PRESET_OPTIONS}
             value={divisorText}
             onChange={(text) => form.setValue("dimDivisor", text, { shouldValidate: true })}
           />
@@ -52,10 +49,9 @@ function DivisorFields({ form }) {
       </FieldRow>
       <Notice>
         {dimDivisor && (
-          <strong>
-            {formatDimensions(EXAMPLE_BOX, metric)} ÷ {dimDivisor} ={" "}
-            {formatWeight(computeWeights({ ...EXAMPLE_BOX, dimDivisor }).dimWeightKg, metric)} dim weight.{" "}
-          </strong>
+          <p>
+            <strong>{describeDivisorExample(dimDivisor)}</strong>
+          </p>
         )}
         The divisor affects new records only. Saved records keep their weights.
       </Notice>

@@ -43,7 +43,7 @@
 }
 
 .meterCell > :last-child {
-  min-width: 5ch;
+  min-width: 48px;
 }
 
 .meter {

@@ -8,7 +8,7 @@ import { DIMENSION_KEYS } from "@cubemark/common/measurements";
 import { computeWeights } from "@cubemark/common/weights";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
-import { IoPencilOutline } from "react-icons/io5";
+import { IoCreateOutline } from "react-icons/io5";
 
 import { api } from "../../api/client.js";
 import { FieldRow, SelectField, TextField } from "../../components/Field.jsx";
@@ -47,7 +47,7 @@ export function EditMeasurementDialog({ measurement: currentMeasurement, onClose
   });
   return (
     <FormDialog
-      icon={IoPencilOutline}
+      icon={IoCreateOutline}
       title="Edit measurement"
       submitLabel="Save changes"
       width={560}

@@ -4,7 +4,7 @@ import { MODE_LABELS, NO_BRANCH_LABEL, QUALITY_LABELS, SOURCE_LABELS, VERIFY_WAR
 import { getMeasurementTitle } from "@cubemark/common/measurements";
 import { formatUncertainty, formatVolume } from "@cubemark/common/units";
 import { Suspense, useState } from "react";
-import { IoPencilOutline, IoTrashOutline } from "react-icons/io5";
+import { IoCreateOutline, IoTrashOutline } from "react-icons/io5";
 
 import { api } from "../../api/client.js";
 import { Button } from "../../components/Button.jsx";
@@ -88,7 +88,7 @@ function MeasurementActions({ measurement, onDelete }) {
   const dialogProps = { measurement, onClose: () => setDialogName(null) };
   return (
     <>
-      <Button isSmall icon={IoPencilOutline} onClick={() => setDialogName("edit")}>
+      <Button isSmall icon={IoCreateOutline} onClick={() => setDialogName("edit")}>
         Edit
       </Button>
       <Button isSmall variant="dangerOutline" icon={IoTrashOutline} onClick={() => setDialogName("delete")}>
@@ -111,12 +111,15 @@ export function MeasurementDrawer({ id, onClose }) {
   return (
     <Drawer label="Measurement" onClose={onClose} {...headerProps}>
       {isMissing ? (
-        <StateMessage
-          tone="neutral"
-          icon={IoTrashOutline}
-          title="This measurement isn't here"
-          message="It was deleted, or it belongs to another workspace. Activity shows who deleted what."
-        />
+        <>
+          <StateMessage
+            tone="neutral"
+            icon={IoTrashOutline}
+            title="This measurement isn't here"
+            message="It was deleted, or it belongs to another workspace."
+          />
+          {query.error.code === "not_found" && <MeasurementHistory measurementId={id} />}
+        </>
       ) : (
         <QueryContent query={query} skeleton={<DrawerSkeleton />}>
           {() => <MeasurementDetails measurement={measurement} />}

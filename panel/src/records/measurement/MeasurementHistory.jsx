@@ -29,12 +29,14 @@ function Version({ version }) {
   );
 }
 
+/** The versions of a measurement, newest first. A deleted one has a history until it is purged. */
 export function MeasurementHistory({ measurementId }) {
   const { workspace } = useWorkspace();
   const query = useQuery({
     queryKey: getWorkspaceQueryKey(workspace.id, "measurementHistory", measurementId),
     queryFn: () => fetchAllPages((page) => api.listMeasurementHistory(measurementId, page)),
   });
+  if (query.error?.code === "not_found") return null;
   return (
     <Card title="History">
       <QueryContent query={query} skeleton={<ListSkeleton rowCount={2} />}>
