@@ -1,5 +1,4 @@
 // Renders screens inside the real providers and data layer, with in-memory adapters and a stub API.
-import { createApiClient } from "@cubemark/common/api/client";
 import { createNavigationContainerRef, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { act, render, renderHook } from "@testing-library/react-native";
@@ -10,10 +9,9 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { ToastHost } from "../src/components/ToastHost.js";
 import { ServicesProvider, useSessionManager } from "../src/state/services.js";
 import { useSession } from "../src/state/session.js";
-import { SYSTEM_TIME } from "../src/sync/clock.js";
-import { createSessionManager } from "../src/sync/sessionManager.js";
 import { createTestId } from "./fixtures.js";
 import { createMemoryAdapters } from "./memoryAdapters.js";
+import { createSimulatedPhone } from "./simulatedPhone.js";
 import { installStubServer } from "./stubServer.js";
 
 // The library's mock reports zero insets at once, where the real provider waits for a native layout event.
@@ -28,21 +26,14 @@ class SilentWebSocket {
 
 /** Signs in and syncs once, as an earlier launch of the app would have. */
 async function storeSession({ deviceAdapters, server, isWorkspaceOpen, isOffline, prepare }) {
-  const sessionManager = createSessionManager({
-    deviceAdapters,
-    createApiClient: (options) => createApiClient({ ...options, baseUrl: API_URL }),
-    openLiveConnection: () => () => {},
-    time: SYSTEM_TIME,
-  });
-  await sessionManager.load();
-  await sessionManager.signIn({ token: "test-token", user: server.user });
-  const { userSession } = sessionManager.state.getState();
-  if (isWorkspaceOpen) await userSession.account.saveOpenWorkspaceId(server.workspaces[0].id);
-  await userSession.engine.syncNow();
+  const phone = createSimulatedPhone({ apiUrl: API_URL, deviceAdapters });
+  await phone.launch();
+  await phone.signIn({ token: "test-token", user: server.user }, isWorkspaceOpen ? server.workspaces[0]?.id : null);
+  const userSession = phone.session;
   server.isOffline = isOffline;
   await prepare?.({ ...userSession, workspaceId: server.workspaces[0]?.id, server });
   await userSession.engine.requestPush();
-  await sessionManager.close();
+  await phone.quit();
 }
 
 /**

@@ -38,13 +38,11 @@ export const files = {
   async listFiles(directoryPath) {
     const directory = new Directory(Paths.document, directoryPath);
     if (!directory.exists) return [];
-    return directory
-      .list()
-      .map((file) => ({
-        path: `${directoryPath}/${file.name}`,
-        byteCount: file.size,
-        modifiedAtMs: file.lastModified,
-      }));
+    return directory.list().map((file) => ({
+      path: `${directoryPath}/${file.name}`,
+      byteCount: file.size,
+      modifiedAtMs: file.lastModified,
+    }));
   },
 
   /** Resolves to a URI that `Image` can show. */

@@ -15,15 +15,15 @@ export function createBackgroundTask(task) {
   let isRerunRequested = false;
   let isStopped = false;
   let failureCount = 0;
-  let timer = null;
+  const timersByDelay = new Map();
 
-  function cancelTimer() {
-    clearTimeout(timer);
-    timer = null;
+  function cancelTimers() {
+    timersByDelay.forEach((timer) => clearTimeout(timer));
+    timersByDelay.clear();
   }
 
   async function runOnce() {
-    cancelTimer();
+    cancelTimers();
     try {
       await task();
       failureCount = 0;
@@ -31,7 +31,7 @@ export function createBackgroundTask(task) {
       // API and storage failures reach the user through the sync status. Anything else is a defect.
       if (!(error instanceof ApiError || error instanceof LocalError)) console.error(error);
       failureCount += 1;
-      cancelTimer();
+      cancelTimers();
       runAfter(Math.max(getBackoffMs(failureCount, MAX_TASK_RETRY_DELAY_MS), (error.retryAfterSeconds ?? 0) * 1000));
     }
   }
@@ -51,14 +51,14 @@ export function createBackgroundTask(task) {
     return currentRun;
   }
 
-  /** Has no effect while a run is already scheduled. */
+  /** Runs after at most `delayMs`. Repeated calls do not postpone the run. */
   function runAfter(delayMs) {
-    if (!isStopped) timer ??= setTimeout(runNow, delayMs);
+    if (!isStopped && !timersByDelay.has(delayMs)) timersByDelay.set(delayMs, setTimeout(runNow, delayMs));
   }
 
   function stop() {
     isStopped = true;
-    cancelTimer();
+    cancelTimers();
   }
 
   return { runNow, runAfter, stop };

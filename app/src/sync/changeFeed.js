@@ -57,7 +57,7 @@ export function createChangeFeed({ api, records, feeds, lostEdits, runExclusive 
   async function reportOverwrittenEdit(workspaceId, { measurementId, changeId }) {
     const measurement = records.getRecord(measurementId) ?? (await catchNotFound(api.getMeasurement(measurementId)));
     const title = measurement ? getMeasurementTitle(measurement) : "Deleted measurement";
-    await lostEdits.mergeValue(changeId, { workspaceId, measurementId, title, code: "edit_conflict" });
+    await lostEdits.mergeValue(changeId ?? measurementId, { workspaceId, measurementId, title, code: "edit_conflict" });
   }
 
   async function applyPage(workspaceId, page) {

@@ -70,22 +70,30 @@ export function appendChange(entry, change) {
   const storedFields = mapPhotoLists(fields, (photos) => photos.map(({ path, uploadState, ...photo }) => photo));
   const baseUpdatedAt = entry.base?.updatedAt ?? null;
   const minUpdatedAtMs = baseUpdatedAt ? Date.parse(baseUpdatedAt) : 0;
-  // An edit of a refused record also corrects the refused change, which would otherwise be refused again. It remains
-  // a change of its own, because an earlier attempt whose response was lost may have applied the refused one.
-  const correctChange = (earlierChange) => ({
-    ...earlierChange,
-    fields: { ...earlierChange.fields, ...pickEntries(storedFields, (key) => key in earlierChange.fields) },
-  });
-  const earlierChanges = entry.error ? entry.changes.map(correctChange) : entry.changes;
-  const changes = [...earlierChanges, { ...change, fields: storedFields, baseUpdatedAt, minUpdatedAtMs }];
-  return { ...entry, changes, files, error: null };
+  const changes = [...entry.changes, { ...change, fields: storedFields, baseUpdatedAt, minUpdatedAtMs }];
+  return { ...entry, changes, files };
+}
+
+/**
+ * Queues a refused record again. Later edits are copied into the earlier changes, which would otherwise be refused
+ * for the same values. They also remain changes of their own, because an attempt whose response was lost may have
+ * applied the refused one.
+ */
+export function requeueRefusedEntry(entry) {
+  if (!entry?.error) return entry;
+  const latestFields = Object.assign({}, ...entry.changes.map((change) => change.fields));
+  const changes = entry.changes.map((change) => ({
+    ...change,
+    fields: pickEntries(latestFields, (key) => key in change.fields),
+  }));
+  return { ...entry, changes, error: null };
 }
 
 /** Applies the server's version of the record; null means that the server has none. Unsent changes stay on top. */
 export function applyServerVersion(entry, record) {
-  if (!record || record.deleted) return settleEntry({ ...entry, isObsolete: true });
+  if (!record || record.deleted) return settleEntry(entry.isObsolete ? entry : { ...entry, isObsolete: true });
   const { isObsolete, ...currentEntry } = entry;
-  if (!isObsolete && entry.base?.sequence >= record.sequence) return settleEntry(entry);
+  if (!isObsolete && entry.base?.sequence >= record.sequence) return entry;
   return settleEntry({ ...currentEntry, base: record });
 }
 
@@ -94,7 +102,7 @@ function isSupersededBy(change, laterChange) {
   return Object.keys(laterChange.fields).some((key) => key in change.fields);
 }
 
-/** Removes the first change, which was sent with `updatedAtMs`, and applies the server's resulting `record`. */
+/** Removes the first change, which was sent with `updatedAtMs`. The server's resulting `record` replaces `base`. */
 export function acknowledgeChange(entry, { updatedAtMs, record }) {
   const [change, ...laterChanges] = entry.changes;
   const changes = laterChanges.map((laterChange) => {
@@ -105,7 +113,8 @@ export function acknowledgeChange(entry, { updatedAtMs, record }) {
       : laterChange.baseUpdatedAt;
     return { ...laterChange, baseUpdatedAt, minUpdatedAtMs };
   });
-  return applyServerVersion({ ...entry, changes }, record);
+  // A replayed create can answer with a record that was deleted since. Later changes still need it as their base.
+  return applyServerVersion({ ...entry, base: entry.base ?? record, changes, isObsolete: true }, record);
 }
 
 export function discardChanges(entry) {

@@ -34,8 +34,6 @@ const INSPECTION_KEYS = [
   "shipmentRef",
   "notes",
   "correctsInspectionId",
-  "createdAt",
-  "submittedAt",
   "items",
 ];
 
@@ -57,12 +55,17 @@ function resolvePhotos(entry, fields) {
   );
 }
 
-export function buildCreatePayload(entry, { fields, timestamp }, updatedAtMs) {
-  const clockCorrectionMs = updatedAtMs - timestamp.estimatedMs;
+// `updatedAtMs` differs from the change's own estimate when the device clock turned out to be wrong.
+function correctTime(time, { timestamp }, updatedAtMs) {
+  return new Date(Date.parse(time) + updatedAtMs - timestamp.estimatedMs).toISOString();
+}
+
+export function buildCreatePayload(entry, change, updatedAtMs) {
+  const { fields } = change;
   return {
     ...resolvePhotos(entry, pickFields(fields, ["id", "workspaceId", ...EDITABLE_KEYS, ...CAPTURE_KEYS])),
     modelFileKey: entry.files[MODEL_FILE_ID]?.fileKey ?? null,
-    capturedAt: new Date(Date.parse(fields.capturedAt) + clockCorrectionMs).toISOString(),
+    capturedAt: correctTime(fields.capturedAt, change, updatedAtMs),
     updatedAt: new Date(updatedAtMs).toISOString(),
   };
 }
@@ -78,7 +81,11 @@ export function buildUpdatePayload(entry, change, updatedAtMs) {
   };
 }
 
-/** The body is identical on every attempt, because the server refuses a replay with other content. */
-export function buildInspectionPayload(entry, { fields }) {
-  return resolvePhotos(entry, pickFields(fields, INSPECTION_KEYS));
+/** Only the two times may differ between attempts: the server refuses a replay with other content. */
+export function buildInspectionPayload(entry, change, updatedAtMs) {
+  return {
+    ...resolvePhotos(entry, pickFields(change.fields, INSPECTION_KEYS)),
+    createdAt: correctTime(change.fields.createdAt, change, updatedAtMs),
+    submittedAt: correctTime(change.fields.submittedAt, change, updatedAtMs),
+  };
 }

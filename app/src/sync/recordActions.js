@@ -1,4 +1,4 @@
-import { appendChange, createEntry, discardChanges, isPendingDeletion } from "./entries.js";
+import { appendChange, createEntry, discardChanges, isPendingDeletion, requeueRefusedEntry } from "./entries.js";
 import { CAPTURE_KEYS, EDITABLE_KEYS, pickFields } from "./payloads.js";
 import { buildRecord } from "./recordView.js";
 
@@ -80,14 +80,14 @@ export function createRecordActions({ records, account, clock, createId, onQueue
 
   function queueUpdate(entry, fields) {
     const editedFields = pickEditedFields(buildRecord(entry), fields);
-    if (Object.keys(editedFields).length === 0) return entry;
+    if (Object.keys(editedFields).length === 0) return requeueRefusedEntry(entry);
     if ("branchId" in editedFields) editedFields.branchName = getBranchName(entry.workspaceId, fields.branchId);
-    return queueChange(entry, "update", editedFields);
+    return requeueRefusedEntry(queueChange(entry, "update", editedFields));
   }
 
   function queueDelete(entry) {
     if (!entry.error) return isPendingDeletion(entry) ? entry : queueChange(entry, "delete", {});
-    return entry.base && queueChange({ ...entry, changes: [] }, "delete", {});
+    return entry.base && queueChange({ ...entry, changes: [], error: null }, "delete", {});
   }
 
   function queueSubmission(entry, draft) {
@@ -124,6 +124,7 @@ export function createRecordActions({ records, account, clock, createId, onQueue
 
     async deleteMeasurement(measurement) {
       await saveEntry(measurement.id, (entry) => queueDelete(entry ?? createRemoteEntry(measurement)));
+      if (!records.getEntry(measurement.id)) records.markDeleted([measurement.id]);
     },
 
     submitInspection(workspaceId, draft) {
@@ -135,12 +136,14 @@ export function createRecordActions({ records, account, clock, createId, onQueue
     },
 
     async retryRecord(id) {
-      await saveEntry(id, (entry) => (entry?.error ? { ...entry, error: null } : entry));
+      await saveEntry(id, requeueRefusedEntry);
     },
 
     /** Drops the changes of a refused record. A waiting change cannot be dropped: it may have reached the server. */
     async discardRecord(id) {
-      await saveEntry(id, (entry) => (entry?.error ? discardChanges(entry) : entry));
+      const isOnlyOnPhone = records.getEntry(id)?.base === null;
+      const record = await saveEntry(id, (entry) => (entry?.error ? discardChanges(entry) : entry));
+      if (isOnlyOnPhone && !record) records.markDeleted([id]);
     },
   };
 }

@@ -21,25 +21,37 @@ export function normalizeText(text) {
   return text ? foldCase(text).replace(SEPARATOR_RUN, " ").replace(/^ | $/g, "") : "";
 }
 
-/** Returns the form that Android scans, iOS scans and typed entries of one label have in common. */
-export function normalizeBarcode(barcode) {
-  const code = normalizeText(barcode)
+function stripBarcodeMarkers(normalizedText) {
+  const code = normalizedText
     .replace(SYMBOLOGY_IDENTIFIER, "")
     .replace(APPLICATION_IDENTIFIER, "$1")
     .replace(BARCODE_SEPARATOR, "");
   return UPC_A.test(code) ? `0${code}` : code;
 }
 
-// No search term contains a line feed, so a match cannot span two fields.
-function buildSearchText({ reference, barcode, notes, shipmentRef }) {
-  const code = shipmentRef ?? barcode;
-  return [normalizeText(reference), normalizeBarcode(code), normalizeText(code), normalizeText(notes)].join("\n");
+/** Returns the form that Android scans, iOS scans and typed entries of one label have in common. */
+export function normalizeBarcode(barcode) {
+  return stripBarcodeMarkers(normalizeText(barcode));
+}
+
+// An inspection's shipment reference may have been scanned, so it is searchable in its barcode forms.
+function listSearchForms({ reference, barcode, notes, shipmentRef, items = [], measurementSummary }) {
+  const code = normalizeText(shipmentRef ?? barcode);
+  return [
+    normalizeText(reference),
+    code,
+    stripBarcodeMarkers(code),
+    normalizeText(notes),
+    ...items.map((item) => normalizeText(item.notes)),
+    ...(measurementSummary ? listSearchForms(measurementSummary) : []),
+  ];
 }
 
 const searchTexts = new WeakMap();
 
+// No search term contains a line feed, so a match cannot span two fields.
 function getSearchText(record) {
-  if (!searchTexts.has(record)) searchTexts.set(record, buildSearchText(record));
+  if (!searchTexts.has(record)) searchTexts.set(record, listSearchForms(record).join("\n"));
   return searchTexts.get(record);
 }
 

@@ -7,7 +7,7 @@ import { buildChangeParameters, buildCreatePayload, buildInspectionPayload, buil
 /** Returns `sendChange(id)`, which sends a record's first change and stores the outcome. Other failures reject. */
 export function createSender({ api, records, lostEdits, clock }) {
   async function requestChange(entry, change, updatedAtMs) {
-    if (entry.kind === "inspection") return api.submitInspection(buildInspectionPayload(entry, change));
+    if (entry.kind === "inspection") return api.submitInspection(buildInspectionPayload(entry, change, updatedAtMs));
     if (change.action === "create") return api.createMeasurement(buildCreatePayload(entry, change, updatedAtMs));
     if (change.action === "update")
       return api.updateMeasurement(entry.id, buildUpdatePayload(entry, change, updatedAtMs));
@@ -30,22 +30,30 @@ export function createSender({ api, records, lostEdits, clock }) {
     try {
       return await requestChange(entry, change, updatedAtMs);
     } catch (error) {
-      if (error.code === "measurement_purged") {
-        if (!isPendingDeletion(entry)) await reportLostEdit(entry, change, error.code);
-        return null;
-      }
       if (error.code !== "edit_conflict") throw error;
       await reportLostEdit(entry, change, error.code);
       return catchNotFound(api.getMeasurement(entry.id));
     }
   }
 
+  async function dropPurgedRecord(entry, error) {
+    const lastEdit = entry.changes.filter((change) => change.action === "update").pop();
+    if (lastEdit && !isPendingDeletion(entry)) await reportLostEdit(entry, lastEdit, error.code);
+    records.markDeleted([entry.id]);
+    await records.updateEntry(entry.id, () => null);
+  }
+
   return async function sendChange(id) {
     const entry = records.getEntry(id);
     const [change] = entry.changes;
     const updatedAtMs = Math.max(clock.resolveTimestamp(change.timestamp), change.minUpdatedAtMs);
-    const record = await fetchOutcome(entry, change, updatedAtMs);
-    if (!record || record.deleted) records.markDeleted([id]);
-    await records.updateEntry(id, (current) => acknowledgeChange(current, { updatedAtMs, record }));
+    try {
+      const record = await fetchOutcome(entry, change, updatedAtMs);
+      if (!record || record.deleted) records.markDeleted([id]);
+      await records.updateEntry(id, (current) => acknowledgeChange(current, { updatedAtMs, record }));
+    } catch (error) {
+      if (error.code !== "measurement_purged") throw error;
+      await dropPurgedRecord(records.getEntry(id), error);
+    }
   };
 }

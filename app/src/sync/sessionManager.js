@@ -103,6 +103,7 @@ export function createSessionManager({ deviceAdapters, createApiClient, openLive
   // user's queue with another user's token.
   async function signIn({ token, user }) {
     if (state.getState().userSession) await detachSession({ status: "loading" }).closeAndClearCaches();
+    await checkFormatVersion(keyValueStore);
     await keyValueStore.removeItem(LOGIN_KEY);
     await tokenStore.writeToken(token);
     const userSession = await loadUserSession(user.id, token);

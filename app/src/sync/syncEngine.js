@@ -1,6 +1,7 @@
 import { createStore } from "zustand/vanilla";
 
 import { createBackgroundTask } from "./backgroundTask.js";
+import { createNameRefresher } from "./cachedNames.js";
 import { createCacheTrimmer } from "./cacheLimits.js";
 import { createChangeFeed } from "./changeFeed.js";
 import { createLock } from "./lock.js";
@@ -23,6 +24,7 @@ export function createSyncEngine(context) {
   const runExclusive = createLock();
   const feed = createChangeFeed({ ...context, runExclusive });
   const trimCache = createCacheTrimmer(context);
+  const refreshNames = createNameRefresher(context);
   const queue = createOutboundQueue({
     ...context,
     runExclusive,
@@ -53,7 +55,9 @@ export function createSyncEngine(context) {
       await runExclusive(() => feed.clearCache(id));
     }
     const workspace = getSyncedWorkspace();
-    if (workspace) await account.refreshDirectory(workspace.id);
+    if (!workspace) return;
+    await account.refreshDirectory(workspace.id);
+    await refreshNames(workspace.id);
   }
 
   async function refreshStaleAccount() {
@@ -117,7 +121,8 @@ export function createSyncEngine(context) {
       pullTask.runAfter(OFFLINE_PROBE_DELAY_MS);
     } else {
       pushTask.runNow();
-      pullTask.runNow();
+      // Not at once: a pull that itself changed the connection state and then failed must keep its backoff.
+      pullTask.runAfter(PULL_DELAY_MS);
     }
   }
 
