@@ -18,9 +18,10 @@ def database_url():
     url = get_database_url().set(database=f"cubemark_test_{secrets.token_hex(4)}")
     try:
         create_database(url)
-        yield url
-    finally:
-        drop_database(url)
+    except SystemExit as connection_failure:
+        pytest.exit(str(connection_failure), returncode=1)
+    yield url
+    drop_database(url)
 
 
 @pytest.fixture(scope="session")

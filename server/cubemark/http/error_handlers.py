@@ -11,6 +11,7 @@ from sqlalchemy import exc as database_errors
 from starlette.exceptions import HTTPException
 
 from cubemark.errors import DomainError, InvalidInputError, PayloadTooLargeError, ServiceUnavailableError
+from cubemark.media.service import report_storage_error
 from cubemark.schemas import ErrorResponse
 
 logger = logging.getLogger(__name__)
@@ -55,6 +56,8 @@ def register_error_handlers(app: FastAPI) -> None:
         # FastAPI wraps every exception that is raised while it reads the body.
         if isinstance(error.__cause__, PayloadTooLargeError):
             return build_error_response(error.__cause__)
+        if isinstance(error.__cause__, OSError):  # From the temporary file that buffers a large upload.
+            return build_error_response(report_storage_error(error.__cause__))
         body = {"code": HTTPStatus(error.status_code).name.lower(), "message": error.detail}
         return JSONResponse(body, error.status_code, error.headers)
 

@@ -8,7 +8,7 @@ from sqlalchemy.dialects.mysql import insert
 from sqlalchemy.orm import Session
 
 from cubemark.clock import get_utc_now
-from cubemark.errors import NotFoundError, ServiceUnavailableError, StorageFullError
+from cubemark.errors import DomainError, NotFoundError, ServiceUnavailableError, StorageFullError
 from cubemark.media.photos import UNATTACHED_LIFETIME
 from cubemark.media.storage import MediaSize, MediaStorage
 from cubemark.media.validation import ValidatedUpload, validate_upload
@@ -29,11 +29,16 @@ def store_upload(session: Session, storage: MediaStorage, workspace_id: UUID, co
         for size, sized_content in upload.content_by_size.items():
             storage.write_file(file, size, sized_content)
     except OSError as error:
-        logger.error("Writing file %s failed: %s", file.file_key, error)
-        if error.errno in STORAGE_FULL_ERRORS:
-            raise StorageFullError from error
-        raise ServiceUnavailableError("The media storage is unavailable. Try again.") from error
+        raise report_storage_error(error) from error
     return file
+
+
+def report_storage_error(error: OSError) -> DomainError:
+    """Log a failed write, and return the retryable error for the client."""
+    logger.error("Storing an upload failed: %s", error)
+    if error.errno in STORAGE_FULL_ERRORS:
+        return StorageFullError()
+    return ServiceUnavailableError("The media storage is unavailable. Try again.")
 
 
 def upsert_file(session: Session, workspace_id: UUID, upload: ValidatedUpload) -> MediaFile:

@@ -1,6 +1,5 @@
 import errno
 import hashlib
-import os
 from io import BytesIO
 
 import pytest
@@ -144,11 +143,12 @@ def test_upload_succeeds_on_retry_after_storage_failures(context, user):
     assert user.get(f"/media/{responses[-1].json()['fileKey']}").content == content
 
 
-def test_full_volume_is_reported_and_leaves_no_partial_file(context, user, monkeypatch):
-    def fail_to_sync(descriptor):
+@pytest.mark.parametrize("failing_function", ["os.fsync", "tempfile.SpooledTemporaryFile.write"])
+def test_full_volume_is_reported_and_leaves_no_partial_file(context, user, monkeypatch, failing_function):
+    def raise_no_space(*arguments):
         raise OSError(errno.ENOSPC, "No space left on device")
 
-    monkeypatch.setattr(os, "fsync", fail_to_sync)
+    monkeypatch.setattr(failing_function, raise_no_space)
 
     assert read_error(upload(user, build_image())) == (507, "storage_full")
     assert list_stored_files(context, user.personal_workspace_id) == []
