@@ -8,9 +8,10 @@ import { useWorkspace } from "../state/workspace.js";
 import { colors, radii, spacing } from "../theme/index.js";
 import { AppText } from "./AppText.js";
 import { Banner } from "./Banner.js";
+import { Button } from "./Button.js";
 import { Divider } from "./Card.js";
 import { useContentStyle } from "./Screen.js";
-import { ErrorState, SkeletonRows } from "./StateView.js";
+import { EmptyState, ErrorState, SkeletonRows } from "./StateView.js";
 
 /** Groups `records`, newest first, into `{key: localDate, data}` sections for the days of `timeZone`. */
 function groupByDay(records, timeKey, timeZone) {
@@ -46,6 +47,15 @@ function PendingState({ list }) {
     <View style={styles.notice}>
       <SkeletonRows rowCount={6} />
     </View>
+  );
+}
+
+/** The `emptyState` of a list that a search or filter has emptied. */
+export function NoMatches({ onClearFilters }) {
+  return (
+    <EmptyState icon="search-outline" tone="neutral" title="No matches" message="Try fewer characters or filters.">
+      {onClearFilters && <Button title="Show everything" variant="tinted" onPress={onClearFilters} />}
+    </EmptyState>
   );
 }
 

@@ -72,7 +72,7 @@ function formatPhotoRange(item, numberedPhotos) {
 function renderDamageItem(item, itemNumber, numberedPhotos) {
   const notesRow = html`<tr>
     <td></td>
-    <td colspan="4" class="item-notes text" dir="auto">${item.notes}</td>
+    <td colspan="4" class="item-notes text">${item.notes}</td>
   </tr>`;
   return html`<tbody>
     <tr>
@@ -104,7 +104,7 @@ function renderDamageTable(items, numberedPhotos) {
 
 function renderNotes(notes) {
   return html`<h2>Inspector's notes</h2>
-    <div class="panel text neutral" dir="auto">${notes}</div>`;
+    <div class="panel text neutral">${notes}</div>`;
 }
 
 function renderMeasurement(summary, formatOptions) {

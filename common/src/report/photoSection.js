@@ -37,7 +37,7 @@ function renderIntroduction(numberedPhotos) {
     <p class="muted">
       Camera photos are stamped from the device's clock.
       ${hasImport && "Imported photos come from its gallery and keep their own time."}
-      ${hasChecksum && "Each SHA-256 identifies the full-size file that the server holds."}
+      ${hasChecksum && "Checksums identify the full-size files on the server."}
     </p>`;
 }
 

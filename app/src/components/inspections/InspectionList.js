@@ -3,20 +3,14 @@ import { useNavigation } from "@react-navigation/native";
 import { useInspectionDrafts, useInspectionList } from "../../state/inspections.js";
 import { useWorkspace } from "../../state/workspace.js";
 import { Button } from "../Button.js";
-import { DayGroupedList } from "../DayGroupedList.js";
+import { DayGroupedList, NoMatches } from "../DayGroupedList.js";
 import { EmptyState } from "../StateView.js";
 import { InspectionRow } from "./InspectionRow.js";
 
 function NoInspections({ isFiltered, onClearFilters }) {
   const navigation = useNavigation();
   const { canCreate } = useWorkspace();
-  if (isFiltered) {
-    return (
-      <EmptyState icon="search-outline" tone="neutral" title="No matches" message="Try fewer characters or filters.">
-        {onClearFilters && <Button title="Show everything" variant="tinted" onPress={onClearFilters} />}
-      </EmptyState>
-    );
-  }
+  if (isFiltered) return <NoMatches onClearFilters={onClearFilters} />;
   return (
     <EmptyState
       icon="clipboard-outline"
