@@ -18,8 +18,8 @@ import { createWalkAroundScan } from "./walkAround/walkAroundScan.js";
 
 const SCAN_FACTORIES = {
   box: createBoxScan,
-  irregular: (target) => createWalkAroundScan(target, { allowsTable: true }),
-  pallet: (target) => createWalkAroundScan(target, { allowsTable: false }),
+  irregular: (target) => createWalkAroundScan(target, { isPallet: false }),
+  pallet: (target) => createWalkAroundScan(target, { isPallet: true }),
 };
 const MIN_DISTANCE_M = 0.2;
 const MAX_DISTANCE_M = 4.5;

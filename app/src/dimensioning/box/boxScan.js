@@ -2,25 +2,25 @@ import { getSideOffset, getSides, getYawDifference } from "../geometry/rectangle
 import { REASONS } from "../reasons.js";
 import { alignSides, fuseCuboids } from "./cuboidFusion.js";
 import { observeCuboid } from "./cuboidObservation.js";
+import { countLocatedSides } from "./footprintFit.js";
 
 const MAX_OBSERVATION_COUNT = 20;
 const MIN_GOOD_OBSERVATION_COUNT = 3;
 const INITIAL_TOP_AREA_PX = 3000;
 // Beyond these differences a frame shows another box, or the same one moved, rather than noise and drift.
 const MAX_HEIGHT_CHANGE_M = 0.025;
-const MAX_SIDE_SHIFT_M = 0.07;
+const MAX_SIDE_SHIFT_M = 0.045;
 const MAX_YAW_CHANGE_RADIANS = 0.15;
 const MAX_CONFLICT_COUNT = 3;
-
-function countLocatedSides({ sideFits }) {
-  return sideFits.filter((sideFit) => !sideFit.reason).length;
-}
 
 function isConsistent(observation, { rectangle, heightM }, latestObservation) {
   const knownSides = alignSides(latestObservation, rectangle);
   const sides = getSides(rectangle);
   const isSideConsistent = (side, index) =>
-    side.reason || knownSides[index].reason || Math.abs(getSideOffset(sides[index], side)) < MAX_SIDE_SHIFT_M;
+    side.reason ||
+    knownSides[index].reason ||
+    Math.abs(getSideOffset(sides[index], side)) <
+      MAX_SIDE_SHIFT_M + 3 * Math.hypot(side.sigmaM, knownSides[index].sigmaM);
   return (
     Math.abs(observation.heightM - heightM) < MAX_HEIGHT_CHANGE_M &&
     Math.abs(getYawDifference(rectangle.yaw, observation.rectangle.yaw)) < MAX_YAW_CHANGE_RADIANS &&

@@ -9,6 +9,7 @@ const MIN_VISIBLE_FACE_PX = 2;
 const SUPPORT_TOLERANCE_M = 0.008;
 const FACE_TOLERANCE_M = 0.012;
 const UNDER_SUPPORT_DEPTH_M = 0.04;
+const OVERRUN_STEPS_PX = [1, 2, 3, 4, 6, 8, 10, 12];
 const PROTRUSION_HEIGHT_M = 0.025;
 const MIN_PROTRUSION_SURFEL_COUNT = 2;
 
@@ -59,4 +60,34 @@ export function hasProtrusion(overview, support, rectangle, heightM) {
     return riseM > PROTRUSION_HEIGHT_M && riseM < 10 * PROTRUSION_HEIGHT_M;
   });
   return surfelsOnTop.length >= MIN_PROTRUSION_SURFEL_COUNT;
+}
+
+/**
+ * Whether a visible face runs on, unbroken and level with the top, past an end of `rectangle`. The top that was found
+ * is then only a part of the object, such as one slat of a crate or half of a lid divided by black tape.
+ */
+export function hasOverrunningFace(camera, rectangle, heightM) {
+  return getSides(rectangle).some((side) => {
+    const heightPx = getFaceHeightPx(camera, side, heightM);
+    if (heightPx < 2 * SMEAR_RADIUS_PX) return false;
+    const pixelSizeM = getPixelSize(camera, getSidePoint(side, 0, 0, heightM));
+    const isOnFace = (along, y) => {
+      const point = readSurfacePoint(camera, getSidePoint(side, along, 0, y));
+      return (
+        point !== null &&
+        Math.abs(getSideOffset(side, point)) < FACE_TOLERANCE_M &&
+        Math.abs(point.y - y) < FACE_TOLERANCE_M
+      );
+    };
+    const marginM = (heightM * SMEAR_RADIUS_PX) / heightPx;
+    return [-1, 1].some((direction) => {
+      const positions = OVERRUN_STEPS_PX.map((stepPx) => direction * (side.halfLength + stepPx * pixelSizeM));
+      const isTaller = isOnFace(positions[positions.length - 1], heightM + marginM);
+      return (
+        !isTaller &&
+        isOnFace(positions[positions.length - 1], heightM - marginM) &&
+        positions.every((along) => isOnFace(along, heightM / 2))
+      );
+    });
+  });
 }

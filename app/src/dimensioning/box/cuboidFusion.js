@@ -4,6 +4,8 @@ import { computeMedian } from "../geometry/statistics.js";
 // The share of one frame's error that repeats in every frame, and that averaging therefore cannot remove.
 const SYSTEMATIC_SHARE = 0.6;
 const OUTLIER_SIGMAS = 3.5;
+// When more readings than this disagree, they are not outliers but the real scatter.
+const MIN_INLIER_SHARE = 0.8;
 // Pose error between two frames, which matters only when opposite sides were never located in the same frame.
 const DRIFT_SIGMA_M = 0.006;
 const DRIFT_PER_LENGTH = 0.003;
@@ -12,7 +14,7 @@ const DRIFT_PER_LENGTH = 0.003;
 function fuseReadings(readings) {
   const median = computeMedian(readings.map(({ value }) => value));
   const inliers = readings.filter(({ value, sigmaM }) => Math.abs(value - median) <= OUTLIER_SIGMAS * sigmaM);
-  const used = inliers.length > readings.length / 2 ? inliers : readings;
+  const used = inliers.length >= MIN_INLIER_SHARE * readings.length ? inliers : readings;
   const sumWeighted = (getTerm) => used.reduce((sum, reading) => sum + getTerm(reading) / reading.sigmaM ** 2, 0);
   const weightSum = sumWeighted(() => 1);
   const value = sumWeighted((reading) => reading.value) / weightSum;

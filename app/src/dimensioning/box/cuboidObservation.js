@@ -1,43 +1,54 @@
-import { getPlaneHeight } from "../geometry/levelPlane.js";
-import { getSides } from "../geometry/rectangle.js";
 import { REASONS } from "../reasons.js";
 import { getPixelSize, levelCamera, toSupportPoint, toWorldPoint } from "../sensing/camera.js";
-import { checkBase, hasProtrusion } from "./cuboidChecks.js";
-import { fitFootprint } from "./footprintFit.js";
+import { computeOutwardDeviation, estimateBulge } from "./bulge.js";
+import { checkBase, hasOverrunningFace, hasProtrusion } from "./cuboidChecks.js";
+import { countLocatedSides, fitFootprint } from "./footprintFit.js";
 import { findTopFace } from "./topFace.js";
 
 const MIN_HEIGHT_SIGMA_M = 0.0015;
 const HEIGHT_SIGMA_PX = 0.2;
-// Depth warp tilts the fitted top by about this much from centre to edge; only a larger rise is real.
-const WARP_RISE_M = 0.003;
-const WARP_RISE_PX = 0.5;
+// The support plane shows the sensor's noise along its own normal; other faces are seen at other angles.
+const FACE_NOISE_RATIO = 1.3;
+// Scatter within the noise is partly real, because no lid is flat and its rim is rounded downwards.
+const TOP_DEVIATION_SHARE = 0.5;
 
-/** The height of the top face at its highest side, so that a sloping lid is still enclosed. */
-function measureHeight(plane, rectangle, pixelSizeM) {
-  const centerM = getPlaneHeight(plane, rectangle.x, rectangle.z);
-  const highestM = Math.max(...getSides(rectangle).map((side) => getPlaneHeight(plane, side.x, side.z)));
-  return Math.max(centerM, highestM - WARP_RISE_M - WARP_RISE_PX * pixelSizeM);
+function fitCuboid(camera, anchor, noiseM, topOptions) {
+  const topFace = findTopFace(camera, anchor, topOptions);
+  return topFace && { topFace, ...fitFootprint(camera, topFace, noiseM) };
+}
+
+/** Crossing holes joins a top that dark patches divide, but can also join a neighbour; then it is fitted without. */
+function fitBestCuboid(camera, anchor, noiseM, expectedAreaPx) {
+  const fit = fitCuboid(camera, anchor, noiseM, { expectedAreaPx, crossesHoles: true });
+  if (fit === null || !fit.topFace.hasCrossedHole || countLocatedSides(fit) === 4) return fit;
+  const strictFit = fitCuboid(camera, anchor, noiseM, { expectedAreaPx, crossesHoles: false });
+  return strictFit && countLocatedSides(strictFit) === 4 ? strictFit : fit;
 }
 
 function observeOnSupport({ camera: worldCamera, overview }, support, { anchor, topAreaPx }) {
   const camera = levelCamera(worldCamera, support);
-  const topFace = findTopFace(camera, toSupportPoint(support, anchor), topAreaPx);
-  if (topFace === null) return { reason: REASONS.TOP_HIDDEN };
-  const { rectangle, sideFits } = fitFootprint(camera, topFace);
+  const noiseM = FACE_NOISE_RATIO * support.noiseM;
+  const fit = fitBestCuboid(camera, toSupportPoint(support, anchor), noiseM, topAreaPx);
+  if (fit === null) return { reason: REASONS.TOP_HIDDEN };
+  const { topFace, rectangle, sideFits } = fit;
   if (!rectangle.halfSizes.every((halfSize) => halfSize > 0)) return { reason: REASONS.TOO_FAR };
-  const pixelSizeM = getPixelSize(camera, topFace.center);
-  const heightM = measureHeight(topFace.plane, rectangle, pixelSizeM);
+  const { plane, heights, areaPx } = topFace;
+  const deviationM = computeOutwardDeviation(heights, plane.y);
+  const bulgeM = estimateBulge(deviationM, noiseM);
+  const heightM = plane.y + TOP_DEVIATION_SHARE * Math.min(deviationM, noiseM) + bulgeM;
   const baseReason = checkBase(camera, rectangle, heightM);
+  const isCuboid =
+    !hasProtrusion(overview, support, rectangle, heightM) && !hasOverrunningFace(camera, rectangle, heightM);
   return {
-    reason: hasProtrusion(overview, support, rectangle, heightM) ? REASONS.NOT_A_BOX : baseReason,
+    reason: isCuboid ? baseReason : REASONS.NOT_A_BOX,
     isSupported: baseReason === null,
     camera,
     support,
     rectangle,
     sideFits,
     heightM,
-    heightSigmaM: Math.hypot(MIN_HEIGHT_SIGMA_M, HEIGHT_SIGMA_PX * pixelSizeM),
-    track: { anchor: toWorldPoint(support, topFace.center), topAreaPx: topFace.areaPx },
+    heightSigmaM: Math.hypot(MIN_HEIGHT_SIGMA_M, HEIGHT_SIGMA_PX * getPixelSize(camera, plane), bulgeM),
+    track: { anchor: toWorldPoint(support, plane), topAreaPx: areaPx },
   };
 }
 

@@ -1,9 +1,9 @@
 import { getPlaneHeight } from "../geometry/levelPlane.js";
 import { getSideOffset, getSidePoint } from "../geometry/rectangle.js";
-import { clampValue, computeMedian } from "../geometry/statistics.js";
+import { clampValue, computeMedian, findMaximum } from "../geometry/statistics.js";
 import { REASONS } from "../reasons.js";
 import { getPixelSize, projectPoint, readSurfacePoint } from "../sensing/camera.js";
-import { EDGE_KINDS, getEdgePixelSize, probeEdge } from "./edgeProbe.js";
+import { EDGE_KINDS, getEdgePixelSize, probeEdge, probeSmear } from "./edgeProbe.js";
 
 /** Distance from an edge beyond which smear is negligible. */
 export const SMEAR_RADIUS_PX = 3.5;
@@ -12,6 +12,13 @@ const MIN_EDGE_POINT_SHARE = 0.3;
 const MAX_CONTINUING_SHARE = 0.25;
 const MAX_FACE_ROW_COUNT = 4;
 const MIN_FACE_HEIGHT_PX = 6;
+const SMEAR_PROBE_COUNT = 9;
+const MIN_SMEAR_FACE_HEIGHT_PX = 13;
+const MAX_SMEAR_VARIANCE = 4;
+// Halfway between a sharp sensor and a phone's LiDAR, for a box too flat to measure the smear on.
+const DEFAULT_SMEAR_VARIANCE = 1.2;
+const MIN_RAGGED_SHARE = 0.25;
+const EDGE_NOISE_PX = 0.35;
 const FACE_GATE_M = 0.03;
 // Beyond this the top is seen edge-on, and its far edge says nothing about the size.
 const MAX_EDGE_PIXEL_SIZE_M = 0.08;
@@ -36,10 +43,22 @@ export function getFaceHeightPx(camera, side, heightM) {
   return Math.abs(edgeU * (base.v - top.v) - edgeV * (base.u - top.u)) / Math.hypot(edgeU, edgeV) || 0;
 }
 
-/** Moves the points at the foot of a wall inwards by the median gap between the box and that wall. */
-function subtractWallGap(wallPoints, side, stepM) {
+/** The variance of the sensor's smear in squared pixels, measured on the top edge of the most visible face. */
+function measureSmear(camera, topPlane, sides) {
+  const side = findMaximum(sides, (candidate) => getFaceHeightPx(camera, candidate, topPlane.y));
+  if (getFaceHeightPx(camera, side, topPlane.y) < MIN_SMEAR_FACE_HEIGHT_PX) return DEFAULT_SMEAR_VARIANCE;
+  const stepM = getEdgePixelSize(camera, side, topPlane.y);
+  const variances = getProbePositions(side, getPixelSize(camera, topPlane), SMEAR_PROBE_COUNT)
+    .map((along) => probeSmear(camera, topPlane, side, along, stepM))
+    .filter((variance) => variance !== null);
+  return variances.length > 0 ? clampValue(computeMedian(variances), 0, MAX_SMEAR_VARIANCE) : DEFAULT_SMEAR_VARIANCE;
+}
+
+/** Moves the points on a wall inwards by the median gap between the box and that wall. */
+function subtractWallGap(wallPoints, side, stepM, getSmearVariance) {
   if (wallPoints.length === 0) return [];
-  const gapM = stepM * Math.sqrt(Math.max(0, computeMedian(wallPoints.map(({ squaredGap }) => squaredGap))));
+  const squaredGapPx = computeMedian(wallPoints.map(({ squaredGap }) => squaredGap)) + getSmearVariance();
+  const gapM = stepM * Math.sqrt(Math.max(0, squaredGapPx));
   return wallPoints.map(({ x, z }) => ({ x: x - gapM * side.normalX, z: z - gapM * side.normalZ }));
 }
 
@@ -47,7 +66,7 @@ function subtractWallGap(wallPoints, side, stepM) {
  * Locates `side` from the top edge. Returns { reason }, or { points, sigmaM, toleranceM }, where `toleranceM` is how
  * far a point may lie from a straight edge.
  */
-export function collectEdgeEvidence(camera, topPlane, side, probeCount) {
+export function collectEdgeEvidence(camera, topPlane, { side, sides }, probeCount) {
   const midpoint = getSidePoint(side, 0, 0, getPlaneHeight(topPlane, side.x, side.z));
   const stepM = getEdgePixelSize(camera, side, midpoint.y);
   if (!(stepM < MAX_EDGE_PIXEL_SIZE_M)) return { reason: REASONS.TOP_HIDDEN };
@@ -57,7 +76,9 @@ export function collectEdgeEvidence(camera, topPlane, side, probeCount) {
   if (selectKind(EDGE_KINDS.CONTINUES).length > MAX_CONTINUING_SHARE * probeCount) return { reason: REASONS.NOT_A_BOX };
 
   const stepPoints = selectKind(EDGE_KINDS.STEP);
-  const wallPoints = subtractWallGap(selectKind(EDGE_KINDS.WALL), side, stepM);
+  const wallPoints = subtractWallGap(selectKind(EDGE_KINDS.WALL), side, stepM, () =>
+    measureSmear(camera, topPlane, sides),
+  );
   const minCount = MIN_EDGE_POINT_SHARE * probeCount;
   const options = [
     { kind: EDGE_KINDS.STEP, points: stepPoints },
@@ -71,6 +92,8 @@ export function collectEdgeEvidence(camera, topPlane, side, probeCount) {
     points: best.points,
     sigmaM: Math.hypot(MIN_SIGMA_M, EDGE_SIGMAS_PX[best.kind] * stepM),
     toleranceM: 0.004 + 1.2 * stepM,
+    quantizationM: EDGE_NOISE_PX * stepM,
+    isRagged: best.points.filter(({ bordersHole }) => bordersHole).length >= MIN_RAGGED_SHARE * best.points.length,
   };
 }
 
@@ -91,5 +114,10 @@ export function collectFaceEvidence(camera, side, heightM, probeCount) {
     }
   }
   if (points.length < MIN_EDGE_POINT_SHARE * probeCount * rowCount) return null;
-  return { points, sigmaM: Math.hypot(MIN_SIGMA_M, FACE_SIGMA_PX * pixelSizeM), toleranceM: 0.006 + 0.7 * pixelSizeM };
+  return {
+    points,
+    sigmaM: Math.hypot(MIN_SIGMA_M, FACE_SIGMA_PX * pixelSizeM),
+    toleranceM: 0.006 + 0.7 * pixelSizeM,
+    quantizationM: 0,
+  };
 }

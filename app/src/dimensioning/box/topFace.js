@@ -50,35 +50,37 @@ function findSeed(camera, anchor, readSurfel) {
 /** Fits the plane to the surfels that are farthest from the rounded rim, judged by their normals. */
 function fitTopPlane(surfels) {
   const levelSurfels = surfels.filter((surfel) => surfel.normalY >= MIN_SEED_NORMAL_Y);
-  const plane = fitLevelPlane(levelSurfels);
-  const inliers = selectPlaneInliers(levelSurfels, plane, PLANE_TOLERANCE_M);
-  return inliers.length >= MIN_SAMPLE_COUNT ? fitLevelPlane(inliers) : plane;
+  const inliers = selectPlaneInliers(levelSurfels, fitLevelPlane(levelSurfels), PLANE_TOLERANCE_M);
+  const used = inliers.length >= MIN_SAMPLE_COUNT ? inliers : levelSurfels;
+  return { plane: fitLevelPlane(used), heights: used.map((surfel) => surfel.y) };
 }
 
 /**
  * Finds the level face at or directly above `anchor`, in support coordinates.
  * `expectedAreaPx`, from the previous frame, sets the sampling density.
- * Returns null, or { plane, rectangle, areaPx, center }; `rectangle` falls a few pixels short of the true edges.
+ * Returns null, or { plane, heights, rectangle, areaPx }; `rectangle` falls a few pixels short of the true edges.
  */
-export function findTopFace(camera, anchor, expectedAreaPx) {
+export function findTopFace(camera, anchor, { expectedAreaPx, crossesHoles }) {
   const readSurfel = createSurfelReader(camera, chooseNormalRadius(getPixelSize(camera, anchor)));
   const seed = findSeed(camera, anchor, readSurfel);
   if (seed === null) return null;
   const stride = chooseStride(expectedAreaPx, SAMPLE_COUNT);
   const [minY, maxY] = [seed.y - HEIGHT_TOLERANCE_M, seed.y + HEIGHT_TOLERANCE_M];
-  const { surfels, boundary } = growRegion(camera, seed, {
+  const { surfels, boundary, hasCrossedHole } = growRegion(camera, seed, {
     stride,
     readSurfel,
     isMember: (surfel) => surfel.normalY >= MIN_MEMBER_NORMAL_Y && surfel.y > minY && surfel.y < maxY,
     isConnected: (from, to) => to.y - from.y < MAX_STEP_RISE_M && from.y - to.y < MAX_STEP_RISE_M,
-    maxHolePx: MAX_HOLE_PX,
+    maxHolePx: crossesHoles ? MAX_HOLE_PX : 0,
   });
-  if (surfels.length < MIN_SAMPLE_COUNT) return stride > 1 ? findTopFace(camera, anchor, 0) : null;
-  const plane = fitTopPlane(surfels);
+  if (surfels.length < MIN_SAMPLE_COUNT)
+    return stride > 1 ? findTopFace(camera, anchor, { expectedAreaPx: 0, crossesHoles }) : null;
+  const { plane, heights } = fitTopPlane(surfels);
   return {
     plane,
+    heights,
+    hasCrossedHole,
     rectangle: computeMinimumRectangle(boundary.map(({ surfel }) => surfel)),
     areaPx: surfels.length * stride * stride,
-    center: { x: plane.x, y: plane.y, z: plane.z },
   };
 }

@@ -18,6 +18,19 @@ export function selectPlaneInliers(points, { x, y, z, slopeX, slopeZ }, toleranc
   return inliers;
 }
 
+/** The weighted root-mean-square height of `points` above or below `plane`. */
+export function computePlaneRms(points, { x, y, z, slopeX, slopeZ }) {
+  let squareSum = 0;
+  let weightSum = 0;
+  for (let index = 0; index < points.length; index++) {
+    const point = points[index];
+    const residual = point.y - y - slopeX * (point.x - x) - slopeZ * (point.z - z);
+    squareSum += point.weight * residual * residual;
+    weightSum += point.weight;
+  }
+  return Math.sqrt(squareSum / weightSum);
+}
+
 /** Least-squares level plane through the centroid of `points`, each weighted by its `weight`. */
 export function fitLevelPlane(points) {
   const origin = points[0];

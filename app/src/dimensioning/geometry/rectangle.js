@@ -30,6 +30,11 @@ export function getSideOffset(side, point) {
   return (point.x - side.x) * side.normalX + (point.z - side.z) * side.normalZ;
 }
 
+/** Signed distance of `point` along `side` from its midpoint. */
+export function getSidePosition(side, point) {
+  return (point.x - side.x) * side.tangentX + (point.z - side.z) * side.tangentZ;
+}
+
 /** The point at height `y` that lies `along` the side from its midpoint and `offset` outside it. */
 export function getSidePoint(side, along, offset, y) {
   return {

@@ -5,6 +5,9 @@ const REJECTED = 2;
 const UNREADABLE = 3;
 // A region this close to the image border may continue beyond it. Some sensors leave the border itself empty.
 const BORDER_MARGIN_PX = 2;
+const MIN_GAP_DEPTH_MM = 20;
+// Low-confidence readings are noisy, so they must lie farther back to count as a gap.
+const MIN_UNCERTAIN_GAP_DEPTH_MM = 100;
 
 /** The lattice stride at which `areaPx` yields about `sampleCount` surfels. */
 export function chooseStride(areaPx, sampleCount) {
@@ -14,16 +17,28 @@ export function chooseStride(areaPx, sampleCount) {
 /**
  * Grows a region over the pixel lattice of spacing `stride` that passes through `seed`. Only visited pixels are read.
  * `isMember(surfel)` tests a surfel, and `isConnected(from, to)` a step between two members. Growth crosses up to
- * `maxHolePx` of unreadable pixels. Returns { surfels, boundary, touchesBorder, growFrom(seed) }, where each entry
+ * `maxHolePx` of unreadable pixels. Returns { surfels, boundary, touchesBorder, hasCrossedHole, growFrom(seed) }, where each entry
  * of `boundary` is { surfel, stepU, stepV }: a member and the direction of a neighbour that is not one.
  */
 export function growRegion(camera, seed, { stride, readSurfel, isMember, isConnected, maxHolePx }) {
-  const { width, height } = camera;
+  const { width, height, depthMm, confidence } = camera;
   const states = new Uint8Array(width * height);
   const surfels = [];
   const boundary = [];
   const margin = BORDER_MARGIN_PX;
-  const region = { surfels, boundary, touchesBorder: false, growFrom };
+  const region = { surfels, boundary, touchesBorder: false, hasCrossedHole: false, growFrom };
+
+  /** Whether a pixel between two surfels lies well behind both, as in the narrow gap between two boxes. */
+  function hasGapBetween(from, to, indexStep) {
+    const farMm = 1000 * (from.depth > to.depth ? from.depth : to.depth);
+    const endIndex = to.v * width + to.u;
+    for (let index = from.v * width + from.u + indexStep; index !== endIndex; index += indexStep) {
+      const excessMm = depthMm[index] - farMm;
+      if (excessMm < MIN_GAP_DEPTH_MM) continue;
+      if (excessMm > MIN_UNCERTAIN_GAP_DEPTH_MM || confidence === null || confidence[index] !== 0) return true;
+    }
+    return false;
+  }
 
   /** Returns whether the neighbour of `from` in the given direction belongs to the region. */
   function visitNeighbor(from, stepU, stepV) {
@@ -31,7 +46,7 @@ export function growRegion(camera, seed, { stride, readSurfel, isMember, isConne
       const u = from.u + stepU * distance;
       const v = from.v + stepV * distance;
       if (u < margin || v < margin || u >= width - margin || v >= height - margin) {
-        if (distance === stride) region.touchesBorder = true;
+        region.touchesBorder = true;
         return false;
       }
       const index = v * width + u;
@@ -47,7 +62,9 @@ export function growRegion(camera, seed, { stride, readSurfel, isMember, isConne
         states[index] = REJECTED;
         return false;
       }
-      if (!isConnected(from, surfel)) return false;
+      if (!isConnected(from, surfel) || (distance > 1 && hasGapBetween(from, surfel, stepV * width + stepU)))
+        return false;
+      if (distance > stride) region.hasCrossedHole = true;
       states[index] = MEMBER;
       surfels.push(surfel);
       return true;

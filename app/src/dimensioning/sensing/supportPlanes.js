@@ -1,4 +1,4 @@
-import { fitLevelPlane, getPlaneHeight, selectPlaneInliers } from "../geometry/levelPlane.js";
+import { computePlaneRms, fitLevelPlane, getPlaneHeight, selectPlaneInliers } from "../geometry/levelPlane.js";
 
 /** Anything lower than this above a plane is indistinguishable from the plane's own noise. */
 export const MIN_OBJECT_HEIGHT_M = 0.015;
@@ -49,12 +49,13 @@ function fitDominantPlane(candidates, target) {
     if (inliers.length < MIN_INLIER_COUNT) return null;
     plane = fitLevelPlane(inliers);
   }
-  return { ...plane, x: target.x, y: getPlaneHeight(plane, target.x, target.z), z: target.z, inliers };
+  const y = getPlaneHeight(plane, target.x, target.z);
+  return { ...plane, x: target.x, y, z: target.z, inliers, noiseM: computePlaneRms(inliers, plane) };
 }
 
 /**
  * The level planes below `target` on which an object could stand, the best supported first.
- * Each is anchored directly under `target` and lists its `inliers`.
+ * Each is anchored directly under `target` and lists its `inliers` and their RMS residual `noiseM`.
  */
 export function findSupportPlanes(overview, target) {
   const planes = [];

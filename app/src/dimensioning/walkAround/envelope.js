@@ -1,8 +1,9 @@
 /**
- * A robust maximum of `values`: the mean of those within `bandM` of the second largest. One stray value is ignored,
- * and the noise of a flat face averages out instead of adding to its extent. Gives -Infinity for fewer than two values.
+ * A robust maximum of `values`, or -Infinity for fewer than two. The largest value is ignored as a possible stray.
+ * On a flat face, where `flatCount` or more values lie within `bandM` of the maximum, the maximum is a noise peak and
+ * their mean is returned. On a tip or a curve few values do, and the result stays near the maximum.
  */
-export function computeUpperEnvelope(values, bandM) {
+export function computeUpperEnvelope(values, bandM, flatCount) {
   let [largest, secondLargest] = [-Infinity, -Infinity];
   for (let index = 0; index < values.length; index++) {
     const value = values[index];
@@ -10,7 +11,7 @@ export function computeUpperEnvelope(values, bandM) {
     secondLargest = Math.min(value, largest);
     largest = Math.max(value, largest);
   }
-  if (secondLargest === -Infinity) return -Infinity;
+  if (secondLargest === -Infinity) return { value: -Infinity, flatness: 0 };
   const [min, max] = [secondLargest - bandM, secondLargest + bandM];
   let [sum, count] = [0, 0];
   for (let index = 0; index < values.length; index++) {
@@ -19,5 +20,6 @@ export function computeUpperEnvelope(values, bandM) {
     sum += value;
     count++;
   }
-  return sum / count;
+  const flatness = Math.min(1, count / flatCount) ** 2;
+  return { value: secondLargest + flatness * (sum / count - secondLargest), flatness };
 }

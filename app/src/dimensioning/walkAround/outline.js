@@ -1,24 +1,24 @@
 // An outline reduces one segmented view to the few hundred points that can bound the object.
 import { computeConvexHull } from "../geometry/rectangle.js";
-import { getPixelSize, unprojectPixel } from "../sensing/camera.js";
+import { clampValue, computeMean } from "../geometry/statistics.js";
+import { getPixelSize } from "../sensing/camera.js";
 import { computeUpperEnvelope } from "./envelope.js";
+import { SILHOUETTE_BAND_PX, traceSilhouette } from "./silhouette.js";
 
 // The concave corner between object and floor is rounded outwards up to this height.
 const FLOOR_FILLET_PX = 3;
 const NOISE_BAND_M = 0.004;
 const NOISE_BAND_PX = 0.5;
-// A depth increment of this many pixel sizes is an incidence of 72 degrees: a silhouette rather than a surface.
-const MIN_SILHOUETTE_SLOPE = 3;
-const SILHOUETTE_SEARCH_PX = 3;
-const SMEAR_GROWTH = 1.3;
-const MAX_SMEAR_PX = 2;
-const MAX_UPRIGHT_NORMAL_Y = 0.3;
+// Depth warp is about constant over this distance, so only a wider face shows its peaks and troughs.
+const WARP_SPAN_PX = 40;
+// The hull sets the yaw, so it takes only surfels that are safely not smear.
+const MIN_HULL_FACING = 0.4;
 
 /**
  * For each bearing from the camera, the mean of the horizontally nearest surfels, like one sweep of a laser scanner.
  * Smear only moves points away from the camera, so it cannot inflate this profile.
  */
-function computeFrontProfile(camera, surfels, { center, binWidthM, minY, bandM }) {
+function computeFrontProfile(camera, surfels, { center, binWidthM, minY, bandM, flatCount }) {
   const { x: cameraX, z: cameraZ } = camera.position;
   const rangeM = Math.hypot(center.x - cameraX, center.z - cameraZ) || 1;
   const [forwardX, forwardZ] = [(center.x - cameraX) / rangeM, (center.z - cameraZ) / rangeM];
@@ -37,66 +37,34 @@ function computeFrontProfile(camera, surfels, { center, binWidthM, minY, bandM }
   const sums = nearestRanges.map(() => null);
   entries.forEach(({ bin, range, x, z }) => {
     if (range > nearestRanges[bin] + bandM) return;
-    const sum = sums[bin] ?? (sums[bin] = { x: 0, z: 0, count: 0 });
+    const sum = sums[bin] ?? (sums[bin] = { x: 0, z: 0, range: 0, count: 0 });
     sum.x += x;
     sum.z += z;
+    sum.range += range;
     sum.count++;
   });
-  return sums.filter(Boolean).map(({ x, z, count }) => ({ x: x / count, z: z / count }));
-}
-
-/**
- * Walks from a boundary surfel to the steepest part of the depth step beside it. Returns the point on that ray at the
- * depth of the foreground, or null when there is no step.
- */
-function traceSilhouette(camera, { surfel, stepU, stepV }, stride) {
-  const { depthMm, width, height } = camera;
-  const { u, v } = surfel;
-  const reachPx = stride + SILHOUETTE_SEARCH_PX + MAX_SMEAR_PX + 1;
-  const [endU, endV] = [u + stepU * reachPx, v + stepV * reachPx];
-  if (endU < 0 || endV < 0 || endU >= width || endV >= height) return null;
-  const start = v * width + u;
-  const step = stepV * width + stepU;
-  const getIncrement = (offset) => (depthMm[start + (offset + 1) * step] || 0xffff) - depthMm[start + offset * step];
-  const minIncrementMm = (1000 * MIN_SILHOUETTE_SLOPE * surfel.depth) / camera.fx;
-  for (let offset = 0; offset < stride + SILHOUETTE_SEARCH_PX; offset++) {
-    const increment = getIncrement(offset);
-    if (increment < -minIncrementMm) return null;
-    if (increment < minIncrementMm) continue;
-    let edge = offset;
-    while (edge < offset + MAX_SMEAR_PX && depthMm[start + (edge + 1) * step] > 0) {
-      if (getIncrement(edge + 1) < SMEAR_GROWTH * getIncrement(edge)) break;
-      edge++;
-    }
-    const depth = depthMm[start + offset * step] / 1000;
-    return unprojectPixel(camera, u + stepU * (edge + 0.5), v + stepV * (edge + 0.5), depth);
-  }
-  return null;
-}
-
-/** Sums the upright normals at four times their angle, so that all four faces of a cuboid reinforce each other. */
-function sumFaceDirections(surfels) {
-  let [cos, sin, count] = [0, 0, 0];
-  for (let index = 0; index < surfels.length; index += 2) {
-    const { normalX, normalY, normalZ } = surfels[index];
-    if (normalY > MAX_UPRIGHT_NORMAL_Y || normalY < -MAX_UPRIGHT_NORMAL_Y) continue;
-    const doubleCos = normalX * normalX - normalZ * normalZ;
-    const doubleSin = -2 * normalX * normalZ;
-    cos += doubleCos * doubleCos - doubleSin * doubleSin;
-    sin += 2 * doubleCos * doubleSin;
-    count++;
-  }
-  return { cos, sin, count };
+  return sums.flatMap((sum, bin) => {
+    if (sum === null) return [];
+    const advance = (sum.range / sum.count - nearestRanges[bin]) * Math.max(0, 1 - (sum.count / flatCount) ** 2);
+    return [{ x: sum.x / sum.count - advance * forwardX, z: sum.z / sum.count - advance * forwardZ }];
+  });
 }
 
 /** Reduces a segmented `region` around `center`, in support coordinates, to its outline. */
 export function createOutline(camera, { surfels, boundary, stride }, center) {
   const pixelSizeM = getPixelSize(camera, center);
   const bandM = NOISE_BAND_M + NOISE_BAND_PX * pixelSizeM;
+  const flatCount = WARP_SPAN_PX / stride;
   const heights = surfels.map(({ y }) => y);
-  const surfaceTopM = computeUpperEnvelope(heights, bandM);
+  const surfaceTopM = computeUpperEnvelope(heights, bandM, flatCount ** 2).value;
   const minY = Math.min(surfaceTopM / 2, FLOOR_FILLET_PX * pixelSizeM);
-  const front = computeFrontProfile(camera, surfels, { center, binWidthM: stride * pixelSizeM, minY, bandM });
+  const front = computeFrontProfile(camera, surfels, {
+    center,
+    binWidthM: stride * pixelSizeM,
+    minY,
+    bandM,
+    flatCount,
+  });
   const silhouette = boundary
     .map((entry) => traceSilhouette(camera, entry, stride))
     .filter((point) => point !== null && point.y > minY);
@@ -104,15 +72,23 @@ export function createOutline(camera, { surfels, boundary, stride }, center) {
     cameraPosition: camera.position,
     pixelSizeM,
     bandM,
+    flatCount,
+    spacingM: stride * pixelSizeM,
     front,
     silhouette,
-    hull: computeConvexHull(front.concat(silhouette)),
+    smearShare:
+      silhouette.length > 0 ? computeMean(silhouette.map(({ smearShare }) => clampValue(smearShare, -1, 1))) : 0,
+    hull: computeConvexHull(
+      front.concat(
+        boundary.map(({ surfel }) => surfel).filter(({ y, facing }) => y > 2 * minY && facing > MIN_HULL_FACING),
+      ),
+    ),
     surfaceTopM,
     silhouetteTopM: computeUpperEnvelope(
       silhouette.map(({ y }) => y),
-      2 * bandM,
-    ),
+      SILHOUETTE_BAND_PX * pixelSizeM,
+      flatCount / 4,
+    ).value,
     bottomM: Math.min(...heights),
-    faceDirections: sumFaceDirections(surfels),
   };
 }

@@ -1,4 +1,4 @@
-import { getSides } from "../geometry/rectangle.js";
+import { computeMinimumRectangle, getSides } from "../geometry/rectangle.js";
 import { REASONS } from "../reasons.js";
 import { levelCamera, toSupportPoint } from "../sensing/camera.js";
 import { computeSideCoverage, createSectorStore } from "../viewpoints.js";
@@ -6,6 +6,7 @@ import { fuseExtents } from "./extentFusion.js";
 import { createOutline } from "./outline.js";
 import { segmentObject } from "./segmentation.js";
 import { chooseSupport } from "./supportChoice.js";
+import { continuesAtLowConfidence } from "./unreliableEdge.js";
 
 const SECTOR_COUNT = 24;
 const MIN_LOCKED_VIEW_COUNT = 2;
@@ -23,8 +24,8 @@ function computeArc(center, positions) {
   return 2 * Math.PI - Math.max(...gaps);
 }
 
-function measureOutlines(outlines, support) {
-  const { rectangle, heightM, sigmaM } = fuseExtents(outlines);
+function measureOutlines(outlines, support, isPallet) {
+  const { rectangle, heightM, sigmaM } = fuseExtents(outlines, !isPallet);
   const positions = outlines.map((outline) => outline.cameraPosition);
   const isBounded = sigmaM !== null && computeArc(rectangle, positions) >= MIN_ARC_RADIANS;
   const isCovered = getSides(rectangle).every((side) => computeSideCoverage(side, positions) >= MIN_GOOD_COVERAGE);
@@ -39,8 +40,9 @@ function measureOutlines(outlines, support) {
   };
 }
 
-function getRejectionReason(region, outline) {
+function getRejectionReason(camera, region, outline) {
   if (region.touchesBorder) return REASONS.CUT_OFF;
+  if (continuesAtLowConfidence(camera, region)) return REASONS.NO_DEPTH;
   return outline.bottomM > MAX_BOTTOM_SHARE * outline.surfaceTopM ? REASONS.NO_SUPPORT : null;
 }
 
@@ -48,14 +50,14 @@ function getRejectionReason(region, outline) {
  * Irregular and Pallet modes: keeps one outline per direction and bounds them all. Only views that show the whole
  * object count. See dimensioner.js for the scan interface.
  */
-export function createWalkAroundScan(target, { allowsTable }) {
+export function createWalkAroundScan(target, { isPallet }) {
   let outlineStore = null;
   let expectedAreaPx = INITIAL_AREA_PX;
   let measurement = null;
 
   function addView(view) {
     const known = outlineStore && measurement;
-    const support = chooseSupport(view, known?.support, allowsTable);
+    const support = chooseSupport(view, known?.support, !isPallet);
     if (!support) return { reason: REASONS.NO_SUPPORT };
     const camera = levelCamera(view.camera, support);
     const supportTarget = toSupportPoint(support, target);
@@ -65,15 +67,15 @@ export function createWalkAroundScan(target, { allowsTable }) {
 
     const outline = createOutline(camera, region, known ? { ...known.rectangle, y: known.heightM / 2 } : supportTarget);
     if (outline.front.length === 0) return { reason: REASONS.NO_OBJECT };
-    const reason = getRejectionReason(region, outline);
+    const reason = getRejectionReason(camera, region, outline);
     if (reason) {
       if (known) return { reason };
-      measurement = { ...measureOutlines([outline], support), reason };
+      measurement = { ...measureOutlines([outline], support, isPallet), reason };
       return { reason, camera };
     }
-    outlineStore = outlineStore ?? createSectorStore(fuseExtents([outline]).rectangle, SECTOR_COUNT);
+    outlineStore = outlineStore ?? createSectorStore(computeMinimumRectangle(outline.hull), SECTOR_COUNT);
     outlineStore.putItem(camera.position, outline);
-    measurement = measureOutlines(outlineStore.getItems(), support);
+    measurement = measureOutlines(outlineStore.getItems(), support, isPallet);
     return { reason: null, camera };
   }
 

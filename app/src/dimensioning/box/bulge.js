@@ -1,0 +1,20 @@
+// For values spread evenly about their mean, the largest is this many standard deviations above it.
+const PEAK_PER_DEVIATION = Math.sqrt(3);
+
+/** The root-mean-square excess of those `offsets` that exceed `mean`. */
+export function computeOutwardDeviation(offsets, mean) {
+  let squareSum = 0;
+  let count = 0;
+  for (let index = 0; index < offsets.length; index++) {
+    const deviation = offsets[index] - mean;
+    if (deviation < 0) continue;
+    squareSum += deviation * deviation;
+    count++;
+  }
+  return Math.sqrt(squareSum / Math.max(1, count));
+}
+
+/** How far a bulging or leaning face reaches beyond its mean. Only scatter that `noiseM` cannot explain counts. */
+export function estimateBulge(outwardDeviationM, noiseM) {
+  return PEAK_PER_DEVIATION * Math.max(0, outwardDeviationM - noiseM);
+}
