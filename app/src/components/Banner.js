@@ -1,7 +1,8 @@
 import { StyleSheet, View } from "react-native";
 
-import { radii, sizes, spacing, tones } from "../theme/index.js";
+import { colors, radii, sizes, spacing, tones } from "../theme/index.js";
 import { AppText } from "./AppText.js";
+import { Button } from "./Button.js";
 import { Icon } from "./Icon.js";
 import { Touchable } from "./Touchable.js";
 
@@ -49,6 +50,17 @@ export function Banner({ title, message, tone = "warning", icon = DEFAULT_ICONS[
   );
 }
 
+/** A banner's buttons. `actions` is a list of `{title, onPress}`; falsy entries are skipped. */
+export function BannerActions({ tone, actions }) {
+  return (
+    <View style={styles.actions}>
+      {actions.filter(Boolean).map((action) => (
+        <Button key={action.title} variant="plain" tone={tone} isCompact style={styles.action} {...action} />
+      ))}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   banner: {
     minHeight: sizes.touchTarget,
@@ -59,4 +71,6 @@ const styles = StyleSheet.create({
   },
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   texts: { flex: 1 },
+  actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  action: { flexGrow: 1, backgroundColor: colors.surface },
 });

@@ -24,7 +24,12 @@ export function TextField({ label, layout, error, hint, suffix, accessory, onBlu
         cursorColor={tones.primary.solid}
         onFocus={() => setIsFocused(true)}
         onBlur={handleBlur}
-        style={[styles.input, inputProps.multiline && styles.multilineInput, style]}
+        style={[
+          styles.input,
+          !inputProps.value && styles.emptyInput,
+          inputProps.multiline && styles.multilineInput,
+          style,
+        ]}
         {...inputProps}
       />
       {Boolean(suffix) && <AppText color={colors.mutedText}>{suffix}</AppText>}
@@ -62,5 +67,6 @@ const styles = StyleSheet.create({
     outlineStyle: "solid",
     outlineWidth: 0,
   },
+  emptyInput: { fontWeight: "400" },
   multilineInput: { minHeight: scaleSize(88), paddingVertical: spacing.md, textAlignVertical: "top" },
 });

@@ -27,7 +27,7 @@ function CapturePicture({ measurement, dimensions, units }) {
   return (
     <View style={styles.sketch}>
       <View style={styles.sketchBadge}>{badge}</View>
-      <BoxSketch dimensions={dimensions} size={96} />
+      <BoxSketch dimensions={dimensions} size={104} />
     </View>
   );
 }
@@ -71,15 +71,8 @@ export function VerifyNotice({ measurement, units }) {
 
 const styles = StyleSheet.create({
   picture: { overflow: "hidden", borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
-  sketch: {
-    flexDirection: "row",
-    justifyContent: "space-between",
-    paddingVertical: spacing.xs,
-    paddingLeft: spacing.md,
-    paddingRight: spacing.xl,
-    backgroundColor: colors.ink,
-  },
-  sketchBadge: { flexShrink: 1, alignItems: "flex-start", paddingTop: spacing.sm },
+  sketch: { alignItems: "center", paddingTop: spacing.xxl, paddingBottom: spacing.sm, backgroundColor: colors.ink },
+  sketchBadge: { position: "absolute", top: spacing.md, left: spacing.md },
   content: { gap: spacing.sm, padding: spacing.md },
   editNote: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   editText: { flex: 1 },

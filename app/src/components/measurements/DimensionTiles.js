@@ -13,13 +13,9 @@ import { FieldError } from "../FieldFrame.js";
 // Six characters, as in "157.48", must fit a third of a small phone.
 const MAX_FONT_SCALE = 1.15;
 
-function getDimensionColor(key) {
-  return tones[DIMENSION_TONES[key]].solid;
-}
-
 function TileLabel({ dimensionKey, unit }) {
   return (
-    <AppText aria-hidden variant="label" color={getDimensionColor(dimensionKey)} align="center">
+    <AppText aria-hidden variant="label" color={tones[DIMENSION_TONES[dimensionKey]].solid} align="center">
       {DIMENSION_LABELS[dimensionKey]}{" "}
       <AppText variant="caption" color={colors.mutedText}>
         {unit}
@@ -68,11 +64,7 @@ function DimensionInput({ form, dimensionKey, unit, isLarge, ...inputProps }) {
       accessible={false}
       tabIndex={-1}
       onPress={() => form.setFocus(dimensionKey)}
-      style={[
-        styles.tile,
-        isFocused && { borderColor: getDimensionColor(dimensionKey), backgroundColor: colors.surface },
-        fieldState.invalid && styles.invalidTile,
-      ]}
+      style={[styles.tile, isFocused && styles.focusedTile, fieldState.invalid && styles.invalidTile]}
     >
       <TileLabel dimensionKey={dimensionKey} unit={unit} />
       <TextInput
@@ -145,6 +137,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.page,
   },
   valueTile: { gap: scaleSize(2), paddingBottom: spacing.sm },
+  focusedTile: { borderColor: tones.primary.solid, backgroundColor: colors.surface },
   invalidTile: { borderColor: tones.danger.solid },
   input: {
     width: "100%",

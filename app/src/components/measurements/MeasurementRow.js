@@ -1,6 +1,6 @@
-import { formatLocalDate, formatTime, getLocalDate } from "@cubemark/common/dates";
+import { formatTime, formatTimeOrDate } from "@cubemark/common/dates";
 import { getMeasurementTitle } from "@cubemark/common/measurements";
-import { formatDimensions, formatWeight } from "@cubemark/common/units";
+import { formatWeight } from "@cubemark/common/units";
 import { StyleSheet, View } from "react-native";
 
 import { useUnits, useWorkspace } from "../../state/workspace.js";
@@ -9,12 +9,7 @@ import { AppText } from "../AppText.js";
 import { Icon, IconTile, MODE_ICONS } from "../Icon.js";
 import { Touchable } from "../Touchable.js";
 import { MeasurementBadges } from "./MeasurementBadges.js";
-
-function formatTimeOrDate(instant, timeZone) {
-  const localDate = getLocalDate(instant, timeZone);
-  const isToday = localDate === getLocalDate(Date.now(), timeZone);
-  return isToday ? formatTime(instant, timeZone) : formatLocalDate(localDate, "d MMM");
-}
+import { describeMeasurement } from "./measurementTexts.js";
 
 function SelectionMark({ isSelected }) {
   return (
@@ -36,7 +31,6 @@ export function MeasurementRow({ measurement, onPress, isSelected, isInDayGroup 
   const units = useUnits();
   const { timeZone } = useWorkspace().workspace;
   const isSelectable = isSelected !== undefined;
-  const capturedText = (isInDayGroup ? formatTime : formatTimeOrDate)(measurement.capturedAt, timeZone);
   return (
     <Touchable
       role={isSelectable ? "checkbox" : "button"}
@@ -56,7 +50,7 @@ export function MeasurementRow({ measurement, onPress, isSelected, isInDayGroup 
         </View>
         <View style={styles.detailLine}>
           <AppText variant="caption" color={colors.mutedText} style={styles.details}>
-            {formatDimensions(measurement, units)} · {capturedText}
+            {describeMeasurement(measurement, units, timeZone, isInDayGroup ? formatTime : formatTimeOrDate)}
           </AppText>
           <MeasurementBadges measurement={measurement} isCompact />
         </View>

@@ -5,18 +5,12 @@ import { Screen } from "../Screen.js";
 import { EmptyState, ErrorState, LoadingState } from "../StateView.js";
 
 /** The screen for a `useMeasurement` status other than "ready". */
-export function UnavailableMeasurement({ title, status, onRetry }) {
+export function UnavailableMeasurement({ title, status, error, onRetry }) {
   const navigation = useNavigation();
   return (
     <Screen title={title}>
       {status === "loading" && <LoadingState />}
-      {status === "error" && (
-        <ErrorState
-          title="Couldn't load this measurement"
-          message="It isn't stored on this phone. Check your connection and try again."
-          onRetry={onRetry}
-        />
-      )}
+      {status === "error" && <ErrorState title="Couldn't load this measurement" error={error} onRetry={onRetry} />}
       {status === "missing" && (
         <EmptyState
           icon="trash-outline"

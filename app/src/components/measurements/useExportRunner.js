@@ -7,7 +7,6 @@ import { showErrorToast } from "../../utils/toasts.js";
 export function useExportRunner() {
   const { mutate, isPending } = useMutation({
     mutationFn: (exportFunction) => exportFunction(),
-    networkMode: "always",
     onError: (error) => showErrorToast("The CSV wasn't exported", describeError(error)),
   });
   return { runExport: mutate, isExporting: isPending };

@@ -1,30 +1,23 @@
 import { describeError } from "@cubemark/common/api/errorMessages";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
 
 import { useSyncActions, useSyncQueue } from "../../state/syncStatus.js";
 import { useWorkspace } from "../../state/workspace.js";
-import { colors, spacing } from "../../theme/index.js";
 import { showErrorToast } from "../../utils/toasts.js";
-import { Banner } from "../Banner.js";
-import { Button } from "../Button.js";
+import { Banner, BannerActions } from "../Banner.js";
 import { ConfirmDialog } from "../Dialog.js";
 import { describeQueueEntry, describeSyncError } from "./queueEntries.js";
 
-function ProblemButton(buttonProps) {
-  return <Button variant="plain" tone="danger" isCompact style={styles.button} {...buttonProps} />;
-}
-
-function AmendButton({ entry }) {
+function useAmendAction({ id, kind, action, record }) {
   const navigation = useNavigation();
   const { canCreate, canChange } = useWorkspace();
-  if (entry.kind === "inspection") {
-    const openCorrection = () => navigation.push("InspectionForm", { correctsInspectionId: entry.id });
-    return canCreate && <ProblemButton title="Create correction" onPress={openCorrection} />;
+  if (kind === "inspection") {
+    const openCorrection = () => navigation.push("InspectionForm", { correctsInspectionId: id });
+    return canCreate && { title: "Create correction", onPress: openCorrection };
   }
-  const openEditor = () => navigation.push("Review", { measurementId: entry.id });
-  return entry.action !== "delete" && canChange(entry.record) && <ProblemButton title="Edit" onPress={openEditor} />;
+  const openEditor = () => navigation.push("Review", { measurementId: id });
+  return action !== "delete" && canChange(record) && { title: "Edit", onPress: openEditor };
 }
 
 /** Says why `record` did not reach the server and offers the ways out. Renders nothing for any other record. */
@@ -37,6 +30,7 @@ export function SyncProblem({ record }) {
 export function RefusalNotice({ entry }) {
   const { retryRecord, discardRecord } = useSyncActions();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const amendAction = useAmendAction(entry);
   const { discardMessage } = describeQueueEntry(entry);
 
   function retryEntry() {
@@ -50,11 +44,14 @@ export function RefusalNotice({ entry }) {
 
   return (
     <Banner tone="danger" {...describeSyncError(entry.error)}>
-      <View style={styles.actions}>
-        <ProblemButton title="Retry" onPress={retryEntry} />
-        <AmendButton entry={entry} />
-        <ProblemButton title="Discard" onPress={() => setIsConfirmingDiscard(true)} />
-      </View>
+      <BannerActions
+        tone="danger"
+        actions={[
+          { title: "Retry", onPress: retryEntry },
+          amendAction,
+          { title: "Discard", onPress: () => setIsConfirmingDiscard(true) },
+        ]}
+      />
       <ConfirmDialog
         isVisible={isConfirmingDiscard}
         icon="trash-outline"
@@ -69,8 +66,3 @@ export function RefusalNotice({ entry }) {
     </Banner>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
-  button: { flexGrow: 1, backgroundColor: colors.surface },
-});

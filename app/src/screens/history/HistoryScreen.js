@@ -114,12 +114,11 @@ export function HistoryScreen() {
         <MeasurementList
           list={list}
           selection={isSelecting ? selection : null}
-          todayDate={todayDate}
           isFiltered={Object.keys(queryFilters).length > 0}
           onClearFilters={clearSearchAndFilters}
         />
       ) : (
-        <InspectionList filters={queryFilters} />
+        <InspectionList filters={queryFilters} onClearFilters={clearSearchAndFilters} />
       )}
       {isFilterSheetOpen && (
         <FilterSheet

@@ -1,23 +1,29 @@
 import { useCallback, useState } from "react";
 
-const NO_IDS = new Set();
+const EMPTY_SELECTION = { filters: null, isAllSelected: false, ids: new Set() };
+
+function getSelection(state, filters) {
+  return state.filters === filters ? state : EMPTY_SELECTION;
+}
 
 /**
  * A selection among `items`, which is emptied when the `filters` object changes. `isAllSelected` means every match,
  * including those on pages that are not loaded.
  */
 export function useSelection(items, filters) {
-  const [state, setState] = useState(null);
-  const { isAllSelected = false, ids = NO_IDS } = state?.filters === filters ? state : {};
+  const [state, setState] = useState(EMPTY_SELECTION);
+  const { isAllSelected, ids } = getSelection(state, filters);
   const isSelected = (id) => isAllSelected || ids.has(id);
 
   const toggleItem = useCallback(
-    (id) => {
-      const nextIds = new Set(isAllSelected ? items.map((item) => item.id) : ids);
-      if (!nextIds.delete(id)) nextIds.add(id);
-      setState({ filters, ids: nextIds });
-    },
-    [filters, ids, isAllSelected, items],
+    (id) =>
+      setState((previousState) => {
+        const selection = getSelection(previousState, filters);
+        const nextIds = new Set(selection.isAllSelected ? items.map((item) => item.id) : selection.ids);
+        if (!nextIds.delete(id)) nextIds.add(id);
+        return { filters, isAllSelected: false, ids: nextIds };
+      }),
+    [filters, items],
   );
 
   return {
@@ -25,7 +31,7 @@ export function useSelection(items, filters) {
     isSelected,
     selectedItems: items.filter(({ id }) => isSelected(id)),
     toggleItem,
-    selectAll: () => setState({ filters, isAllSelected: true }),
-    clearSelection: () => setState(null),
+    selectAll: () => setState({ ...EMPTY_SELECTION, filters, isAllSelected: true }),
+    clearSelection: () => setState(EMPTY_SELECTION),
   };
 }

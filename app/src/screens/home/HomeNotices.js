@@ -1,19 +1,14 @@
 import { describeError } from "@cubemark/common/api/errorMessages";
-import { formatDateTime } from "@cubemark/common/dates";
 import { formatCount } from "@cubemark/common/numbers";
-import { formatDimensions } from "@cubemark/common/units";
 import { useNavigation } from "@react-navigation/native";
 
-import { Banner } from "../../components/Banner.js";
-import { Button, ButtonRow } from "../../components/Button.js";
+import { Banner, BannerActions } from "../../components/Banner.js";
 import { InspectionDraftNotice } from "../../components/inspections/InspectionDraftNotice.js";
+import { describeMeasurement, truncateText } from "../../components/measurements/measurementTexts.js";
 import { useDrafts } from "../../state/drafts.js";
 import { useSyncActions, useSyncStatus } from "../../state/syncStatus.js";
 import { useUnits, useWorkspace } from "../../state/workspace.js";
 import { showErrorToast } from "../../utils/toasts.js";
-
-// A record can be titled by a barcode of a thousand characters.
-const MAX_TITLE_LENGTH = 40;
 
 function QueueBanner({ isOffline, queuedCount, onPress }) {
   const queuedText = queuedCount > 0 ? `${formatCount(queuedCount, "item")} queued` : "nothing queued";
@@ -33,19 +28,16 @@ function LostEditNotice({ lostEdit: { id, measurementId, title, code } }) {
   return (
     <Banner
       icon="git-compare-outline"
-      title={`Your change to ${title.slice(0, MAX_TITLE_LENGTH)} wasn't kept`}
+      title={`Your change to ${truncateText(title)} wasn't kept`}
       message={describeError({ code })}
     >
-      <ButtonRow>
-        <Button
-          title="View record"
-          variant="plain"
-          tone="warning"
-          isCompact
-          onPress={() => navigation.navigate("MeasurementDetail", { measurementId })}
-        />
-        <Button title="Dismiss" variant="plain" tone="warning" isCompact onPress={dismissNotice} />
-      </ButtonRow>
+      <BannerActions
+        tone="warning"
+        actions={[
+          { title: "View record", onPress: () => navigation.navigate("MeasurementDetail", { measurementId }) },
+          { title: "Dismiss", onPress: dismissNotice },
+        ]}
+      />
     </Banner>
   );
 }
@@ -55,13 +47,12 @@ function MeasurementDraftNotice({ draft }) {
   const { timeZone } = useWorkspace().workspace;
   const units = useUnits();
   const { editedRecord } = draft;
-  const measurement = editedRecord ?? draft;
   return (
     <Banner
       tone="primary"
       icon="create-outline"
       title={editedRecord ? "Resume unsaved changes" : "Resume unsaved measurement"}
-      message={`${formatDimensions(measurement, units)} · ${formatDateTime(measurement.capturedAt, timeZone)}`}
+      message={describeMeasurement(editedRecord ?? draft, units, timeZone)}
       onPress={() => navigation.navigate("Review", editedRecord ? { measurementId: draft.id } : { draftId: draft.id })}
     />
   );

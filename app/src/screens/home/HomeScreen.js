@@ -18,9 +18,9 @@ import { HomeNotices } from "./HomeNotices.js";
 import { TodayCard } from "./TodayCard.js";
 
 const FIRST_STEPS = [
-  { icon: "scan-outline", title: "Measure", subtitle: "Point the phone at the cargo, or type its size." },
-  { icon: "barcode-outline", title: "Label", subtitle: "Scan its barcode, and add its weight and photos." },
-  { icon: "cloud-done-outline", title: "Save", subtitle: "It works offline too, and syncs when you're back." },
+  { icon: "scan-outline", title: "Measure", subtitle: "Point the phone, or type the size." },
+  { icon: "barcode-outline", title: "Label", subtitle: "Add a barcode, weight and photos." },
+  { icon: "cloud-done-outline", title: "Save", subtitle: "Works offline, and syncs later." },
 ];
 
 function Shortcut({ title, icon, tone, onPress }) {

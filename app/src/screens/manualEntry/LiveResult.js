@@ -6,32 +6,41 @@ import { Card } from "../../components/Card.js";
 import { BoxSketch } from "../../components/measurements/BoxSketch.js";
 import { colors, spacing } from "../../theme/index.js";
 
+function Caption(textProps) {
+  return <AppText variant="caption" color={colors.inverseMutedText} {...textProps} />;
+}
+
 /** The dimensional weight of what is typed so far. `dimensions` is null until all three sides are valid. */
 export function LiveResult({ dimensions, weights, units }) {
-  const details = dimensions
-    ? [formatDimensions(dimensions, units), formatVolume(weights.volumeCm3, units)]
-    : ["Enter all three sides, each at its widest point."];
   return (
     <Card style={styles.card}>
       <View accessible aria-live="polite" style={styles.figures}>
-        <AppText variant="overline" color={colors.inverseMutedText}>
-          Dim weight
-        </AppText>
-        <AppText variant="display" color={colors.inverseText} numberOfLines={1} adjustsFontSizeToFit>
-          {dimensions ? formatWeight(weights.dimWeightKg, units) : `– ${units.weightUnit}`}
-        </AppText>
-        {[...details, `Divisor ${weights.dimDivisor}`].map((detail) => (
-          <AppText key={detail} variant="caption" color={colors.inverseMutedText}>
-            {detail}
+        <View>
+          <AppText variant="overline" color={colors.inverseMutedText}>
+            Dim weight
           </AppText>
-        ))}
+          <AppText variant="display" color={colors.inverseText}>
+            {dimensions ? formatWeight(weights.dimWeightKg, units) : `– ${units.weightUnit}`}
+          </AppText>
+        </View>
+        <View style={styles.inputs}>
+          {dimensions && <Caption align="right">{formatVolume(weights.volumeCm3, units)}</Caption>}
+          <Caption align="right">Divisor {weights.dimDivisor}</Caption>
+        </View>
       </View>
-      <BoxSketch dimensions={dimensions} size={104} />
+      <View style={styles.sketch}>
+        <BoxSketch dimensions={dimensions} size={168} />
+        <Caption align="center">
+          {dimensions ? formatDimensions(dimensions, units) : "Measure each side at its widest point."}
+        </Caption>
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: "row", alignItems: "center", gap: spacing.sm, backgroundColor: colors.ink },
-  figures: { flex: 1 },
+  card: { flexGrow: 1, gap: spacing.xs, backgroundColor: colors.ink },
+  figures: { flexDirection: "row", flexWrap: "wrap", alignItems: "flex-end", columnGap: spacing.md },
+  inputs: { flexGrow: 1, paddingBottom: spacing.xs },
+  sketch: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: spacing.xs },
 });

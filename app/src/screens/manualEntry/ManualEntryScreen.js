@@ -1,8 +1,8 @@
-import { MODE_LABELS, listOptions } from "@cubemark/common/labels";
+import { listOptions } from "@cubemark/common/labels";
 import { createMeasurementFormSchema, createMeasurementFormValues } from "@cubemark/common/measurementForm";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useFocusEffect, useIsFocused } from "@react-navigation/native";
-import { useCallback, useMemo, useRef, useState } from "react";
+import { useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { useForm } from "react-hook-form";
 import { Keyboard, StyleSheet, View } from "react-native";
 
@@ -10,12 +10,11 @@ import { Banner } from "../../components/Banner.js";
 import { Button } from "../../components/Button.js";
 import { RowCard } from "../../components/Card.js";
 import { DiscardGuard } from "../../components/DiscardGuard.js";
-import { MODE_ICONS } from "../../components/Icon.js";
 import { DimensionInputs } from "../../components/measurements/DimensionTiles.js";
 import { useLiveWeights } from "../../components/measurements/useLiveWeights.js";
+import { ModeControl } from "../../components/ModeControl.js";
 import { PickerField } from "../../components/PickerField.js";
 import { Screen } from "../../components/Screen.js";
-import { SegmentedControl } from "../../components/SegmentedControl.js";
 import { useDraftActions } from "../../state/drafts.js";
 import { useCapturePreferences } from "../../state/preferences.js";
 import { useDeviceAdapters } from "../../state/services.js";
@@ -24,7 +23,6 @@ import { spacing } from "../../theme/index.js";
 import { playHaptic } from "../../utils/haptics.js";
 import { LiveResult } from "./LiveResult.js";
 
-const MODE_OPTIONS = listOptions(MODE_LABELS).map((option) => ({ ...option, icon: MODE_ICONS[option.value] }));
 const UNIT_OPTIONS = listOptions({ cm: "Centimetres (cm)", in: "Inches (in)" });
 
 function useDimensionForm(lengthUnit) {
@@ -49,7 +47,7 @@ export function ManualEntryScreen({ navigation, route }) {
   const { form, schema } = useDimensionForm(lengthUnit);
   const { dimensions, weights } = useLiveWeights({ control: form.control, schema, dimDivisor });
   const draftIdRef = useRef(null);
-  const { reset } = form;
+  const { reset, setFocus } = form;
 
   // Each visit is a new parcel. Its id is fixed now, so that a double tap on Continue makes one draft.
   useFocusEffect(
@@ -57,6 +55,12 @@ export function ManualEntryScreen({ navigation, route }) {
       draftIdRef.current = createId();
       reset();
     }, [createId, reset]),
+  );
+
+  // A field that is focused during the transition loses its keyboard again.
+  useEffect(
+    () => navigation.addListener("transitionEnd", ({ data }) => data.closing || setFocus("lengthCm")),
+    [navigation, setFocus],
   );
 
   function openReview({ lengthCm, widthCm, heightCm }) {
@@ -82,7 +86,7 @@ export function ManualEntryScreen({ navigation, route }) {
       {route.params?.notice === "noSensor" && (
         <Banner tone="primary" title="Automatic measurement unavailable on this device" />
       )}
-      <SegmentedControl label="Mode" options={MODE_OPTIONS} value={mode} onChange={setMode} />
+      <ModeControl value={mode} onChange={setMode} />
       <RowCard>
         <View style={styles.inputs}>
           <DimensionInputs form={form} unit={lengthUnit} isLarge onSubmit={submitForm} />

@@ -1,15 +1,13 @@
-import { describeError } from "@cubemark/common/api/errorMessages";
 import { formatDateTime } from "@cubemark/common/dates";
 import { getMeasurementTitle } from "@cubemark/common/measurements";
 import { useNavigation } from "@react-navigation/native";
-import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { ActionDialog } from "../../components/ActionDialog.js";
 import { AppText } from "../../components/AppText.js";
 import { Button, ButtonRow, IconButton } from "../../components/Button.js";
 import { Card } from "../../components/Card.js";
-import { ConfirmDialog } from "../../components/Dialog.js";
 import { DimensionCard, VerifyNotice } from "../../components/measurements/DimensionCard.js";
 import { DimensionValues } from "../../components/measurements/DimensionTiles.js";
 import { MeasurementBadges } from "../../components/measurements/MeasurementBadges.js";
@@ -48,40 +46,26 @@ function Heading({ measurement }) {
   );
 }
 
-function DeleteButton({ measurement }) {
+function DeleteDialog({ measurement, onClose }) {
   const navigation = useNavigation();
   const { deleteMeasurement } = useMeasurementActions();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const deletion = useMutation({
-    mutationFn: () => deleteMeasurement(measurement),
-    networkMode: "always",
-    onSuccess() {
-      showSuccessToast("Measurement deleted");
-      navigation.goBack();
-    },
-  });
+
+  async function deleteAndLeave() {
+    await deleteMeasurement(measurement);
+    showSuccessToast("Measurement deleted");
+    navigation.goBack();
+  }
+
   return (
-    <>
-      <Button
-        title="Delete measurement"
-        icon="trash-outline"
-        variant="plain"
-        tone="danger"
-        onPress={() => setIsConfirming(true)}
-      />
-      <ConfirmDialog
-        isVisible={isConfirming}
-        icon="trash-outline"
-        tone="danger"
-        title="Delete this measurement?"
-        message="It will disappear for everyone in this workspace. Its damage reports are kept."
-        error={deletion.isError && describeError(deletion.error)}
-        confirmTitle="Delete"
-        isBusy={deletion.isPending}
-        onConfirm={() => deletion.mutate()}
-        onCancel={() => setIsConfirming(false)}
-      />
-    </>
+    <ActionDialog
+      icon="trash-outline"
+      tone="danger"
+      title="Delete this measurement?"
+      message="It will disappear for everyone in this workspace. Its damage reports are kept."
+      confirmTitle="Delete"
+      action={deleteAndLeave}
+      onClose={onClose}
+    />
   );
 }
 
@@ -99,7 +83,7 @@ function OperatorButtons({ measurementId, canEdit }) {
   );
 }
 
-function MeasurementDetail({ measurement }) {
+function MeasurementDetail({ measurement, onDeletePress }) {
   const units = useUnits();
   const { canCreate, canChange } = useWorkspace();
   const { exportMeasurements } = useCsvExport();
@@ -147,15 +131,25 @@ function MeasurementDetail({ measurement }) {
       <MeasurementFacts measurement={measurement} />
       <LinkedInspections measurement={measurement} />
       <RecordHistory measurement={measurement} />
-      {canEdit && <DeleteButton measurement={measurement} />}
+      {canEdit && (
+        <Button title="Delete measurement" icon="trash-outline" variant="plain" tone="danger" onPress={onDeletePress} />
+      )}
     </Screen>
   );
 }
 
 export function MeasurementDetailScreen({ route }) {
-  const { measurement, status, refetch } = useMeasurement(route.params.measurementId);
-  if (status !== "ready") return <UnavailableMeasurement title={TITLE} status={status} onRetry={refetch} />;
-  return <MeasurementDetail measurement={measurement} />;
+  const { measurement, status, error, refetch } = useMeasurement(route.params.measurementId);
+  // The record stays on screen from its deletion until the screen has closed.
+  const [recordToDelete, setRecordToDelete] = useState(null);
+  const shownRecord = measurement ?? recordToDelete;
+  if (!shownRecord) return <UnavailableMeasurement title={TITLE} status={status} error={error} onRetry={refetch} />;
+  return (
+    <>
+      <MeasurementDetail measurement={shownRecord} onDeletePress={() => setRecordToDelete(shownRecord)} />
+      {recordToDelete && <DeleteDialog measurement={shownRecord} onClose={() => setRecordToDelete(null)} />}
+    </>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -30,9 +30,6 @@ function useVersions({ id, sequence, syncState }) {
     initialPageParam: undefined,
     getNextPageParam: (page) => page.nextCursor,
     placeholderData: keepPreviousData,
-    networkMode: "always",
-    staleTime: 0,
-    retry: false,
   });
 }
 
@@ -71,13 +68,13 @@ function VersionRow({ version }) {
 }
 
 function VersionList({ measurement }) {
-  const { data, isError, isFetching, hasNextPage, fetchNextPage, refetch } = useVersions(measurement);
-  if (!data && isError) {
+  const { data, error, isFetching, hasNextPage, fetchNextPage, refetch } = useVersions(measurement);
+  if (!data && error) {
     return (
       <Banner
         tone="neutral"
         icon="cloud-offline-outline"
-        title="The history needs a connection"
+        title={error.isUnreachable ? "The history needs a connection" : "Couldn't load the history"}
         message="Tap to try again."
         onPress={refetch}
       />

@@ -50,11 +50,11 @@ function RecordEditor({ record, savedForm }) {
 export function EditReview({ measurementId }) {
   const { getDraft } = useDraftActions("measurement");
   const [draft] = useState(() => getDraft(measurementId));
-  const { measurement, status, refetch } = useMeasurement(measurementId);
+  const { measurement, status, error, refetch } = useMeasurement(measurementId);
   // Once open, the form stays open even if a colleague deletes the record: a later edit restores it.
   const [openedRecord, setOpenedRecord] = useState(draft?.editedRecord);
   if (!openedRecord && measurement) setOpenedRecord(measurement);
 
   if (openedRecord) return <RecordEditor record={openedRecord} savedForm={draft?.form} />;
-  return <UnavailableMeasurement title={TITLE} status={status} onRetry={refetch} />;
+  return <UnavailableMeasurement title={TITLE} status={status} error={error} onRetry={refetch} />;
 }

@@ -1,20 +1,17 @@
 import { formatBarcode, restoreGroupSeparators } from "@cubemark/common/barcodes";
-import { formatDateTime } from "@cubemark/common/dates";
 import { NO_BRANCH_LABEL } from "@cubemark/common/labels";
-import { formatAmount, formatDimensions } from "@cubemark/common/units";
-import { useNavigation } from "@react-navigation/native";
+import { formatAmount } from "@cubemark/common/units";
 import { useController, useWatch } from "react-hook-form";
-import { StyleSheet, View } from "react-native";
 
-import { Banner } from "../../components/Banner.js";
 import { RowCard } from "../../components/Card.js";
 import { FieldButton } from "../../components/FieldButton.js";
+import { truncateText } from "../../components/measurements/measurementTexts.js";
 import { PickerField } from "../../components/PickerField.js";
 import { FormTextField } from "../../components/TextField.js";
-import { useBarcodeMatch } from "../../state/measurements.js";
 import { useWorkspace } from "../../state/workspace.js";
-import { sizes, spacing } from "../../theme/index.js";
 
+// A longer code does not fit the field on a small phone, and is repeated below it.
+const VISIBLE_BARCODE_LENGTH = 14;
 const SEPARATOR_BEFORE_THREE_DIGITS = /\D\d{3}\s*$/;
 
 /** Sets the code together with its symbology, which is null for a typed code. */
@@ -43,43 +40,25 @@ function ActualWeightField({ control, schema, unit }) {
   );
 }
 
-function DuplicateNotice({ measurement, units }) {
-  const navigation = useNavigation();
-  const { timeZone } = useWorkspace().workspace;
-  return (
-    <View style={styles.notice}>
-      <Banner
-        icon="copy-outline"
-        title="Barcode already measured"
-        message={`${formatDimensions(measurement, units)} · ${formatDateTime(measurement.capturedAt, timeZone)}`}
-        onPress={() => navigation.push("MeasurementDetail", { measurementId: measurement.id })}
-      />
-    </View>
-  );
-}
-
 // Enter only ends the editing, because a keyboard-emulating scanner sends it after every code.
-function BarcodeField({ form, measurementId, units, onScanPress }) {
-  const barcode = useWatch({ control: form.control, name: "barcode" });
-  const earlierMeasurement = useBarcodeMatch(barcode.trim(), measurementId);
+function BarcodeField({ form, onScanPress }) {
+  const text = formatBarcode(useWatch({ control: form.control, name: "barcode" }));
   return (
-    <View>
-      <FormTextField
-        control={form.control}
-        name="barcode"
-        label="Barcode"
-        layout="row"
-        autoCapitalize="characters"
-        autoCorrect={false}
-        selectTextOnFocus
-        returnKeyType="done"
-        placeholder="Scan or type"
-        value={formatBarcode(barcode)}
-        onChangeText={(text) => setBarcode(form, { barcode: restoreGroupSeparators(text), barcodeType: null })}
-        accessory={<FieldButton icon="barcode-outline" label="Scan barcode" onPress={onScanPress} />}
-      />
-      {earlierMeasurement && <DuplicateNotice measurement={earlierMeasurement} units={units} />}
-    </View>
+    <FormTextField
+      control={form.control}
+      name="barcode"
+      label="Barcode"
+      layout="row"
+      autoCapitalize="characters"
+      autoCorrect={false}
+      selectTextOnFocus
+      returnKeyType="done"
+      placeholder="Scan or type"
+      hint={text.length > VISIBLE_BARCODE_LENGTH ? truncateText(text) : undefined}
+      value={text}
+      onChangeText={(typedText) => setBarcode(form, { barcode: restoreGroupSeparators(typedText), barcodeType: null })}
+      accessory={<FieldButton icon="barcode-outline" label="Scan barcode" onPress={onScanPress} />}
+    />
   );
 }
 
@@ -101,7 +80,7 @@ export function ReviewFields({ measurement, form, schema, units, onScanPress }) 
   return (
     <RowCard>
       <ActualWeightField control={control} schema={schema} unit={units.weightUnit} />
-      <BarcodeField form={form} measurementId={measurement.id} units={units} onScanPress={onScanPress} />
+      <BarcodeField form={form} onScanPress={onScanPress} />
       <FormTextField
         control={control}
         name="reference"
@@ -113,20 +92,6 @@ export function ReviewFields({ measurement, form, schema, units, onScanPress }) 
         placeholder="Order or shipment"
       />
       {offeredBranches.length > 0 && <BranchField control={control} branches={offeredBranches} />}
-      <FormTextField
-        control={control}
-        name="notes"
-        label="Notes"
-        layout="row"
-        multiline
-        placeholder="Optional"
-        style={styles.notes}
-      />
     </RowCard>
   );
 }
-
-const styles = StyleSheet.create({
-  notice: { paddingBottom: spacing.md },
-  notes: { minHeight: sizes.touchTarget, maxHeight: 3 * sizes.touchTarget },
-});

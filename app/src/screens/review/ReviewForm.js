@@ -17,6 +17,8 @@ import { WeightCard } from "../../components/measurements/WeightCard.js";
 import { PhotoField } from "../../components/photos/PhotoField.js";
 import { useIsImportingPhotos } from "../../components/photos/usePhotoImport.js";
 import { Screen } from "../../components/Screen.js";
+import { FormTextField } from "../../components/TextField.js";
+import { DuplicateNotice } from "./DuplicateNotice.js";
 import { ReviewFields, setBarcode } from "./ReviewFields.js";
 import { useReviewForm } from "./useReviewForm.js";
 import { useSaveAndLeave } from "./useSaveAndLeave.js";
@@ -46,7 +48,7 @@ function LiveFigures({ measurement, isNew, form, schema, units }) {
   );
 }
 
-function PhotoCard({ control, measurementId }) {
+function EvidenceCard({ control, measurementId }) {
   const { field } = useController({ control, name: "photos" });
   return (
     <Card>
@@ -55,6 +57,13 @@ function PhotoCard({ control, measurementId }) {
         onChange={field.onChange}
         maxCount={LIMITS.photoCount}
         recoveryKey={`measurement:${measurementId}`}
+      />
+      <FormTextField
+        control={control}
+        name="notes"
+        label="Notes"
+        multiline
+        placeholder="Packaging, condition, remarks"
       />
     </Card>
   );
@@ -103,12 +112,17 @@ export function ReviewForm({ title, isNew = false, measurement, savedForm, onFor
     <Screen
       title={title}
       headerRight={<IconButton icon="barcode-outline" label="Open scanner" onPress={openScanner} />}
-      footer={<SaveButtons isNew={isNew} status={status} error={error} onSubmit={submitForm} />}
+      footer={
+        <>
+          <DuplicateNotice control={form.control} measurementId={measurement.id} units={units} />
+          <SaveButtons isNew={isNew} status={status} error={error} onSubmit={submitForm} />
+        </>
+      }
     >
       {needsVerification(measurement) && <VerifyNotice measurement={measurement} units={units} />}
       <LiveFigures measurement={measurement} isNew={isNew} form={form} schema={schema} units={units} />
       <ReviewFields measurement={measurement} form={form} schema={schema} units={units} onScanPress={openScanner} />
-      <PhotoCard control={form.control} measurementId={measurement.id} />
+      <EvidenceCard control={form.control} measurementId={measurement.id} />
       <BarcodeScannerModal
         isVisible={isScannerOpen}
         onScan={(result) => setBarcode(form, result)}
