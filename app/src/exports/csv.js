@@ -1,4 +1,5 @@
 // The measurement CSV. The server writes the same bytes; common/fixtures/csv.json tests both.
+import { formatBarcode } from "@cubemark/common/barcodes";
 import { formatIsoTimestamp } from "@cubemark/common/dates";
 import { DIMENSION_KEYS } from "@cubemark/common/measurements";
 
@@ -6,7 +7,6 @@ const HEADER = "id,capturedAt,mode,L,W,H,unit,volume,actual,dim,chargeable,barco
 const BYTE_ORDER_MARK = "\ufeff";
 const CM_HUNDREDTHS_PER_UNIT = { cm: 100, in: 254 };
 const MILLIGRAM_HUNDREDTHS_PER_POUND = 45_359_237;
-const CONTROL_CHARACTER = /[\x00-\x1f\x7f-\x9f]/g;
 const NON_WHITESPACE_CONTROL_CHARACTER = /[\x00-\x08\x0b\x0c\x0e-\x1f\x7f-\x9f]/g;
 const FORMULA_PREFIX = /^[=+\-@\t\r\n]/;
 
@@ -32,7 +32,7 @@ function formatRow(measurement, { lengthUnit, weightUnit, timeZone }) {
   const { actualWeightKg, dimWeightKg, chargeableWeightKg, reference, branchName, createdByName } = measurement;
   const lengthScale = CM_HUNDREDTHS_PER_UNIT[lengthUnit];
   const sides = DIMENSION_KEYS.map((key) => Math.round(measurement[key] * 100));
-  const barcode = measurement.barcode?.replace(/\x1d/g, "<GS>").replace(CONTROL_CHARACTER, " ");
+  const barcode = formatBarcode(measurement.barcode ?? "");
   return [
     measurement.id,
     formatIsoTimestamp(measurement.capturedAt, timeZone),

@@ -1,7 +1,7 @@
 // Search normalisation. The server applies the same rules; common/fixtures/search.json tests both.
 const NON_ASCII = /[\u0080-\uffff]/;
 const SEPARATOR_RUN = /[\x00-\x20\x7f]+/g;
-const SYMBOLOGY_IDENTIFIER = /^\][a-z][0-9a-z]/;
+const SYMBOLOGY_IDENTIFIER = /^\][a-z][0-9]/;
 const APPLICATION_IDENTIFIER = /\(([0-9]{2,4})\)/g;
 const BARCODE_SEPARATOR = / |<gs>/g;
 const UPC_A = /^[0-9]{12}$/;
