@@ -13,10 +13,9 @@ from cubemark.inspections.schemas import DamageItemInput, InspectionCreate
 from cubemark.inspections.submission import submit_inspection
 from cubemark.measurements.creation import create_measurement
 from cubemark.measurements.editing import EditConflictError, update_measurement
-from cubemark.measurements.schemas import MeasurementCreate, MeasurementUpdate
+from cubemark.measurements.schemas import MeasurementCreate, MeasurementResponse, MeasurementUpdate
 from cubemark.media.schemas import PhotoInput
 from cubemark.models.inspections import Inspection, ResponsibleParty, Severity
-from cubemark.models.measurements import Measurement
 from cubemark.models.workspaces import Membership
 from dev.server.seed.loads import Load, generate_values
 from dev.server.seed.media import MediaKeys
@@ -36,7 +35,7 @@ class Actions:
     random: Random
     media: MediaKeys
 
-    def measure_load(self, operator: Membership, load: Load, at: datetime) -> Measurement:
+    def measure_load(self, operator: Membership, load: Load, at: datetime) -> MeasurementResponse:
         values = generate_values(self.random, load)
         [photo_count] = self.random.choices([0, 1, 2], [30, 40, 30])
         request = MeasurementCreate(
@@ -49,12 +48,14 @@ class Actions:
         )
         return create_measurement(self.session, operator.user, request)[0]
 
-    def edit_measurement(self, editor: Membership, measurement: Measurement, at: datetime, **values: Any) -> None:
+    def edit_measurement(
+        self, editor: Membership, measurement: MeasurementResponse, at: datetime, **values: Any
+    ) -> None:
         request = MeasurementUpdate(change_id=uuid4(), updated_at=at, **values)
         with suppress(EditConflictError):
             update_measurement(self.session, editor.user, measurement.id, request)
 
-    def report_damage(self, operator: Membership, measurement: Measurement, at: datetime) -> Inspection:
+    def report_damage(self, operator: Membership, measurement: MeasurementResponse, at: datetime) -> Inspection:
         damage_types = self.random.sample(list(DAMAGE_NOTES), self.random.choice([1, 1, 2]))
         request = InspectionCreate(
             workspace_id=operator.workspace_id,

@@ -6,7 +6,7 @@ from random import Random
 from dev.server.seed.photos import split_irregular_load
 from dev.server.seed.scene import Point
 
-POINT_COUNT = 6000
+POINT_COUNT = 4000
 NOISE_METRES = 0.002
 
 

@@ -4,7 +4,7 @@ from datetime import timedelta
 from uuid import UUID
 
 import jwt
-from sqlalchemy import delete
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.orm import Session
 
 from cubemark.clock import get_utc_now
@@ -14,6 +14,7 @@ from cubemark.settings import Settings
 
 JWT_ALGORITHM = "HS256"
 PASSWORD_RESET_LIFETIME = timedelta(minutes=15)
+SESSION_QUERY = select(UserSession).where(UserSession.id == bindparam("id"))
 
 
 def create_session_token(
@@ -37,7 +38,7 @@ def authenticate_token(session: Session, settings: Settings, token: str) -> User
         claims = jwt.decode(token, settings.secret_key.get_secret_value(), [JWT_ALGORITHM])
     except (jwt.InvalidTokenError, UnicodeError) as error:
         raise UnauthorizedError from error
-    user_session = session.get(UserSession, UUID(claims["sid"]))
+    user_session = session.scalar(SESSION_QUERY, {"id": UUID(claims["sid"])})
     if user_session is None or user_session.expires_at <= get_utc_now():
         raise UnauthorizedError
     return user_session

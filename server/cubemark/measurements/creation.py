@@ -13,8 +13,9 @@ from cubemark.measurements.client_time import clamp_to_now
 from cubemark.measurements.derived import build_search_row, update_derived_columns
 from cubemark.measurements.group_commit import GroupCommitter
 from cubemark.measurements.insertion import PendingMeasurement, commit_measurements
-from cubemark.measurements.schemas import EditableValues, MeasurementCreate
-from cubemark.media.photos import build_photo_rows, require_files
+from cubemark.measurements.responses import build_measurement_responses
+from cubemark.measurements.schemas import EditableValues, MeasurementCreate, MeasurementResponse
+from cubemark.media.photos import build_photo_response, build_photo_rows, require_files
 from cubemark.models.accounts import User
 from cubemark.models.measurements import (
     Measurement,
@@ -33,7 +34,7 @@ CREATION_VERSION_SEQUENCE = 0
 GROUP_COMMITTER: GroupCommitter[PendingMeasurement] = GroupCommitter()
 
 
-def create_measurement(session: Session, user: User, request: MeasurementCreate) -> tuple[Measurement, bool]:
+def create_measurement(session: Session, user: User, request: MeasurementCreate) -> tuple[MeasurementResponse, bool]:
     """Commit the measurement. Return the stored record and whether this call created it."""
     membership = require_membership(session, user, request.workspace_id)
     stored = find_replayed_measurement(session, request)
@@ -41,8 +42,10 @@ def create_measurement(session: Session, user: User, request: MeasurementCreate)
     if stored is None or stored.created_by != user.id:
         require_role(membership, Role.MEMBER)
     if stored:
-        return stored, False
+        return build_measurement_responses(session, [stored])[0], False
 
+    files = require_files(session, request.workspace_id, request.photos, request.model_file_key)
+    photos = [build_photo_response(photo, files[photo.file_key]) for photo in request.photos]
     pending = prepare_measurement(session, membership, request)
     try:
         GROUP_COMMITTER.submit(request.workspace_id, pending, partial(commit_measurements, session))
@@ -51,8 +54,10 @@ def create_measurement(session: Session, user: User, request: MeasurementCreate)
         stored = find_replayed_measurement(session, request)
         if stored is None:
             raise
-        return stored, False
-    return pending.measurement, True
+        return build_measurement_responses(session, [stored])[0], False
+    response = MeasurementResponse.model_validate(pending.measurement)
+    response.photos = photos
+    return response, True
 
 
 def find_replayed_measurement(session: Session, request: MeasurementCreate) -> Measurement | None:
@@ -68,9 +73,8 @@ def find_replayed_measurement(session: Session, request: MeasurementCreate) -> M
 
 
 def prepare_measurement(session: Session, actor: Membership, request: MeasurementCreate) -> PendingMeasurement:
-    """Check the request's references and build its rows, which needs no lock."""
+    """Check the request's divisor and branch and build its rows, which needs no lock."""
     workspace_id = actor.workspace_id
-    require_files(session, workspace_id, request.photos, request.model_file_key)
     dim_divisor = resolve_dim_divisor(session, actor.workspace, request.dim_divisor)
     measurement = build_measurement(request, actor.user_id, dim_divisor)
     measurement.branch = require_branch(session, workspace_id, request.branch_id) if request.branch_id else None

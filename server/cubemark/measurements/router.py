@@ -38,7 +38,7 @@ def create_measurement(
     measurement, is_new = creation.create_measurement(session, user, body)
     if not is_new:
         response.status_code = status.HTTP_200_OK
-    return build_measurement_responses(session, [measurement])[0]
+    return measurement
 
 
 @router.get("")

@@ -5,7 +5,7 @@ from collections.abc import Collection, Sequence
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.orm import Session
 
 from cubemark.clock import get_utc_now
@@ -16,12 +16,15 @@ from cubemark.models.media import ContentType, MediaFile, Photo, PhotoParentType
 UNATTACHED_LIFETIME = timedelta(days=30)
 IMAGE_CONTENT_TYPES = [ContentType.JPEG, ContentType.PNG]
 MODEL_CONTENT_TYPES = [ContentType.PLY]
+FILES_QUERY = select(MediaFile).where(
+    MediaFile.file_key.in_(bindparam("file_keys")), MediaFile.workspace_id == bindparam("workspace_id")
+)
 
 
 def require_files(
     session: Session, workspace_id: UUID, photos: Sequence[PhotoInput], model_file_key: UUID | None = None
-) -> None:
-    """Check that the workspace owns the files and that each has the type for its use.
+) -> dict[UUID, MediaFile]:
+    """Return the files by key, after checking that the workspace owns them and that each has the type for its use.
 
     If the cleanup job removes one afterwards, the foreign key fails the request, and its retry is refused here.
     """
@@ -29,16 +32,21 @@ def require_files(
     if model_file_key:
         uses.append(("modelFileKey", model_file_key, MODEL_CONTENT_TYPES))
     if not uses:
-        return
-    statement = select(MediaFile.file_key, MediaFile.content_type).where(
-        MediaFile.file_key.in_([file_key for _, file_key, _ in uses]), MediaFile.workspace_id == workspace_id
-    )
-    stored_types = dict(session.execute(statement).all())
+        return {}
+    parameters = {"file_keys": [file_key for _, file_key, _ in uses], "workspace_id": workspace_id}
+    files = {file.file_key: file for file in session.scalars(FILES_QUERY, parameters)}
     for field, file_key, content_types in uses:
-        if file_key not in stored_types:
+        if file_key not in files:
             raise InvalidInputError("unknown_file_key", "A fileKey is not an upload of this workspace.", field)
-        if stored_types[file_key] not in content_types:
+        if files[file_key].content_type not in content_types:
             raise InvalidInputError("unsupported_media", f"{field} accepts only {', '.join(content_types)}.", field)
+    return files
+
+
+def build_photo_response(photo: PhotoInput, file: MediaFile) -> PhotoResponse:
+    return PhotoResponse(
+        **photo.model_dump(), width=file.width, height=file.height, sha256=file.sha256, received_at=file.received_at
+    )
 
 
 def build_photo_rows(

@@ -3,6 +3,7 @@
 from typing import Protocol, TypeVar
 from uuid import UUID
 
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from cubemark.errors import ForbiddenError, InvalidInputError, NotFoundError
@@ -23,9 +24,18 @@ class WorkspaceNotFoundError(NotFoundError):
         super().__init__("workspace_not_found", "The workspace does not exist, or you are not a member of it.")
 
 
+# Built once: building a statement costs about as much as running it, and these run on most requests.
+MEMBERSHIP_QUERY = (
+    select(Membership)
+    .where(Membership.workspace_id == bindparam("workspace_id"), Membership.user_id == bindparam("user_id"))
+    .execution_options(populate_existing=True)
+)
+BRANCH_QUERY = select(Branch).where(Branch.id == bindparam("id"), Branch.workspace_id == bindparam("workspace_id"))
+
+
 def find_membership(session: Session, workspace_id: UUID, user_id: UUID) -> Membership | None:
     """Read the membership and its workspace from the database, never from the session's identity map."""
-    return session.get(Membership, (workspace_id, user_id), populate_existing=True)
+    return session.scalar(MEMBERSHIP_QUERY, {"workspace_id": workspace_id, "user_id": user_id})
 
 
 def require_role(membership: Membership, minimum_role: Role) -> None:
@@ -68,8 +78,8 @@ def require_record(
 
 def require_branch(session: Session, workspace_id: UUID, branch_id: UUID) -> Branch:
     """Return the workspace's branch, archived or not."""
-    branch = session.get(Branch, branch_id)
-    if branch is None or branch.workspace_id != workspace_id:
+    branch = session.scalar(BRANCH_QUERY, {"id": branch_id, "workspace_id": workspace_id})
+    if branch is None:
         raise InvalidInputError("unknown_branch", "branchId is not a branch of this workspace.", "branchId")
     return branch
 
