@@ -21,14 +21,15 @@ import { COLORS, DIMENSION_TONES, TONES } from "../tokens.js";
 
 const CM_PER_M = 100;
 const FIELD_OF_VIEW_DEGREES = 28;
-const INITIAL_ORBIT = { yawRadians: Math.PI / 4, pitchRadians: 0.42, zoom: 1 };
+const INITIAL_PITCH_RADIANS = 0.42;
 const PITCH_RANGE_RADIANS = [-0.2, 1.5];
 const ZOOM_RANGE = [0.6, 3];
 const BASE_COLOR = new Color(TONES.violet.bright);
 const TOP_COLOR = new Color("#4FD8F0");
 const OUTLINE_OPACITY = 0.3;
+const POINT_OPACITY = 0.7;
 // Sizes relative to the radius of the box's bounding sphere, so that a parcel and a pallet look alike.
-const POINT_SIZE_RATIO = 0.045;
+const POINT_SIZE_RATIO = 0.032;
 const EDGE_LAYERS = [
   { radiusRatio: 0.011, opacity: 1 },
   { radiusRatio: 0.028, opacity: 0.25 },
@@ -45,7 +46,13 @@ function createPointCloud(points, heightM, radiusM) {
   const geometry = new BufferGeometry()
     .setAttribute("position", new BufferAttribute(points, 3))
     .setAttribute("color", new BufferAttribute(pointColors, 3));
-  return new Points(geometry, new PointsMaterial({ size: POINT_SIZE_RATIO * radiusM, vertexColors: true }));
+  const material = new PointsMaterial({
+    size: POINT_SIZE_RATIO * radiusM,
+    vertexColors: true,
+    transparent: true,
+    opacity: POINT_OPACITY,
+  });
+  return new Points(geometry, material);
 }
 
 function createOutline(size) {
@@ -65,11 +72,20 @@ function createHaloedEdge(start, edgeVector, color, radiusM) {
   });
 }
 
-function createDimensionEdges(size, radiusM) {
-  const frontCorner = new Vector3(size.x / 2, 0, size.z / 2);
+/** The base corner between the sides that hold the most points. A box is often scanned from only two sides. */
+function findFrontCorner(points, size) {
+  const sum = new Vector3();
+  const point = new Vector3();
+  for (let offset = 0; offset < points.length; offset += 3) {
+    if (point.fromArray(points, offset).y < size.y / 2) sum.add(point);
+  }
+  return new Vector3(sum.x < 0 ? -size.x : size.x, 0, sum.z < 0 ? -size.z : size.z).divideScalar(2);
+}
+
+function createDimensionEdges(frontCorner, size, radiusM) {
   const edgeVectors = {
-    lengthCm: new Vector3(-size.x, 0, 0),
-    widthCm: new Vector3(0, 0, -size.z),
+    lengthCm: new Vector3(-2 * frontCorner.x, 0, 0),
+    widthCm: new Vector3(0, 0, -2 * frontCorner.z),
     heightCm: new Vector3(0, size.y, 0),
   };
   return Object.entries(edgeVectors).flatMap(([key, edgeVector]) =>
@@ -85,11 +101,14 @@ export function createSnapshotScene({ points, dimensions: { lengthCm, widthCm, h
   const size = new Vector3(lengthCm, heightCm, widthCm).divideScalar(CM_PER_M);
   const radiusM = size.length() / 2;
   const center = new Vector3(0, size.y / 2, 0);
-  const orbit = { ...INITIAL_ORBIT };
+  const frontCorner = findFrontCorner(points, size);
+  const yawRadians = Math.atan2(Math.sign(frontCorner.x), Math.sign(frontCorner.z));
+  const orbit = { yawRadians, pitchRadians: INITIAL_PITCH_RADIANS, zoom: 1 };
 
   const scene = new Scene();
   scene.background = new Color(COLORS.ink);
-  scene.add(createPointCloud(points, size.y, radiusM), createOutline(size), ...createDimensionEdges(size, radiusM));
+  scene.add(createPointCloud(points, size.y, radiusM), createOutline(size));
+  scene.add(...createDimensionEdges(frontCorner, size, radiusM));
   const camera = new PerspectiveCamera(FIELD_OF_VIEW_DEGREES, 1, radiusM / 20, radiusM * 100);
 
   function updateCamera() {

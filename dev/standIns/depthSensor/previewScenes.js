@@ -3,11 +3,11 @@ import { Matrix4 } from "three";
 import { createPrimitive, createScene } from "../../simulator/index.js";
 import { rotateAboutY } from "../../simulator/primitives.js";
 
-const SECOND_CARTON = { basePoint: [-0.32, 0, -0.72], size: [0.32, 0.2, 0.24] };
+const SECOND_CARTON = { basePoint: [-0.5, 0, -0.8], size: [0.32, 0.2, 0.24] };
 const NEAR_PLANE_M = 0.05;
 const FAR_PLANE_M = 20;
 
-/** `view` places the camera: its azimuth from the object's long side, its distance along the floor and its height. */
+/** `view` places the camera: its azimuth from the object's long side, and fields of the simulator's cameraPath. */
 function createPreviewScene(category, dimensionsCm, { azimuthRadians, ...view }) {
   const scene = createScene({ category, seed: 1, dimensionsCm });
   const startAzimuthRadians = scene.objects.at(-1).yawRadians + azimuthRadians;
@@ -27,18 +27,18 @@ export const PREVIEW_SCENES = {
     createPreviewScene(
       "box-floor",
       { lengthCm: 50, widthCm: 40, heightCm: 30 },
-      { azimuthRadians: 0.6, arcRadians: 0.25, radiusM: 0.92, heightM: 0.85 },
+      { azimuthRadians: 0.6, arcRadians: 0.25, radiusM: 0.92, heightM: 0.85, aimPoint: [0, 0.04, 0] },
     ),
   ),
   irregular: createPreviewScene(
     "irregular-machine",
     { lengthCm: 80, widthCm: 40, heightCm: 55 },
-    { azimuthRadians: 0.6, radiusM: 1.4, heightM: 1.3 },
+    { azimuthRadians: 0.6, radiusM: 1.3, heightM: 1.15, aimPoint: [0, 0.1, 0] },
   ),
   pallet: createPreviewScene(
     "pallet-open",
     { lengthCm: 120, widthCm: 80, heightCm: 110 },
-    { azimuthRadians: 0.6, radiusM: 2.4, heightM: 1.6 },
+    { azimuthRadians: 0.6, radiusM: 2.5, heightM: 1.6, aimPoint: [0, 0.15, 0] },
   ),
 };
 

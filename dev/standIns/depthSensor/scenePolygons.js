@@ -4,8 +4,8 @@ import { Color, MathUtils } from "three";
 import { rotateAboutY } from "../../simulator/primitives.js";
 
 const CARDBOARD_COLOR = "#D3A96F";
-const WOOD_COLOR = "#C9B08A";
-const MACHINE_COLORS = { box: "#4E8F9C", cylinder: "#C5CBD3" };
+const WOOD_COLOR = "#EBD7B2";
+const MACHINE_COLORS = { box: "#6CC3CF", cylinder: "#C5CBD3" };
 const LIGHT_DIRECTION = [-0.45, 0, 0.89];
 const CYLINDER_SIDE_COUNT = 20;
 const CONTACT_TOLERANCE_M = 0.001;

@@ -1,5 +1,5 @@
 import { createRef } from "react";
-import { View, useWindowDimensions, Dimensions } from "react-native";
+import { Dimensions, View, useWindowDimensions } from "react-native";
 import { createStore, useStore } from "zustand";
 
 import { getPreviewOptions } from "../../previewOptions.js";
@@ -63,15 +63,15 @@ export function createSimulatedCamera({ createDepthFrame, createDimensioner }) {
     const { scene } = store.getState();
     frameIndex += 1;
     const timestampMs = frameIndex * FRAME_INTERVAL_MS;
-    const cameraToWorld = getCameraPose(scene, cameraMotion === "still" ? 0 : timestampMs);
-    const worldToClip = createWorldToClip(
-      applyTrackingError(scene, cameraToWorld, timestampMs),
-      Dimensions.get("window"),
-    );
-    const hasDepth = frameIndex % FRAMES_PER_DEPTH_FRAME === 0;
-    const depthFrame = hasDepth ? createDepthFrame(scene, cameraToWorld, timestampMs) : null;
+    const motionTimeMs = cameraMotion === "still" ? 0 : timestampMs;
+    const cameraToWorld = getCameraPose(scene, motionTimeMs);
+    const reportedPose = applyTrackingError(scene, cameraToWorld, motionTimeMs);
+    const depthFrame =
+      frameIndex % FRAMES_PER_DEPTH_FRAME === 0
+        ? { ...createDepthFrame(scene, cameraToWorld, timestampMs), cameraToWorld: reportedPose }
+        : null;
     store.setState({ cameraToWorld });
-    return { tracking, originId, worldToClip, depthFrame };
+    return { tracking, originId, worldToClip: createWorldToClip(reportedPose, Dimensions.get("window")), depthFrame };
   }
 
   async function takePicture() {

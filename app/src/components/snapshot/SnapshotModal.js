@@ -62,7 +62,7 @@ export function SnapshotModal({ points, dimensions, onClose }) {
 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.ink },
-  header: { flexDirection: "row", alignItems: "center", padding: spacing.sm, paddingLeft: spacing.lg },
+  header: { flexDirection: "row", alignItems: "center", padding: spacing.lg, paddingRight: spacing.sm },
   titles: { flex: 1 },
   canvas: { flex: 1 },
   legend: { ...contentColumnStyle, flexDirection: "row", gap: spacing.md, padding: spacing.xl },

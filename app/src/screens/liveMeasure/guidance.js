@@ -47,12 +47,12 @@ function listReasonLines(objectName, { lengthUnit }) {
   };
 }
 
-function getCornerLine(cornerPoints, { reason }) {
+function getCornerLine(cornerPoints, { quality, reason }) {
   if (cornerPoints.length < CORNER_POINT_COUNT) return CORNER_LINES[cornerPoints.length];
+  if (quality !== "poor") return "Drag a point to adjust it, or tap the shutter.";
   if (reason === REASONS.NOT_A_BOX) return "These points don't make a box. Drag one to fix it.";
   if (reason === REASONS.TOO_FAR) return "Move closer, then drag each point onto its corner.";
-  if (reason === SCREEN_REASONS.OUT_OF_VIEW) return "Aim at the box again.";
-  return reason ? null : "Drag a point to adjust it, or tap the shutter.";
+  return reason === SCREEN_REASONS.OUT_OF_VIEW ? "Aim at the box again." : null;
 }
 
 /** Returns the one most urgent instruction for a state of the scan's store. */

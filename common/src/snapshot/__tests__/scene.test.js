@@ -26,6 +26,14 @@ test.each([0.45, 1, 2.4])("the box stays in view while it rotates at aspect %d",
   }
 });
 
+test("the camera starts in front of the sides that were scanned", () => {
+  const points = Float32Array.of(-0.6, 0.2, 0, 0, 0.2, 0.4);
+
+  const { position } = createSnapshotScene({ points, dimensions: DIMENSIONS }).camera;
+
+  expect([Math.sign(position.x), Math.sign(position.z)]).toEqual([-1, 1]);
+});
+
 test("zoomBy enlarges the box", () => {
   const snapshotScene = createPalletScene();
   const initialOffset = getLargestScreenOffset(snapshotScene);

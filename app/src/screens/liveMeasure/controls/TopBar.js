@@ -2,27 +2,38 @@ import { QUALITY_TONES } from "@cubemark/common/tokens";
 import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
 
 import { AppText } from "../../../components/AppText.js";
 import { IconButton } from "../../../components/Button.js";
 import { Icon } from "../../../components/Icon.js";
 import { colors, radii, spacing, tones } from "../../../theme/index.js";
 import { playHaptic } from "../../../utils/haptics.js";
+import { CORNER_POINT_COUNT } from "../scan/scan.js";
 
 const QUALITY_ICONS = { poor: "alert-circle", fair: "cellular-outline", good: "cellular" };
 
+// While corners are being tapped there is no result to grade, so the pill counts them.
+function selectPill({ tool, tracking, cornerPoints, result: { quality } }) {
+  if (tool === "corners" && tracking === "normal" && cornerPoints.length < CORNER_POINT_COUNT) {
+    return { tone: "primary", icon: "locate", text: `${cornerPoints.length} of ${CORNER_POINT_COUNT} points` };
+  }
+  return { tone: QUALITY_TONES[quality], icon: QUALITY_ICONS[quality], text: `Tracking ${quality}` };
+}
+
 function TrackingPill({ scan }) {
-  const quality = useStore(scan.store, (state) => state.result.quality);
+  const { tone, icon, text } = useStore(scan.store, useShallow(selectPill));
+  const isGood = tone === QUALITY_TONES.good;
 
   useEffect(() => {
-    if (quality === "good") playHaptic("tap");
-  }, [quality]);
+    if (isGood) playHaptic("tap");
+  }, [isGood]);
 
   return (
-    <View style={[styles.pill, { backgroundColor: tones[QUALITY_TONES[quality]].solid }]}>
-      <Icon name={QUALITY_ICONS[quality]} size={15} color={colors.inverseText} />
+    <View style={[styles.pill, { backgroundColor: tones[tone].solid }]}>
+      <Icon name={icon} size={15} color={colors.inverseText} />
       <AppText variant="label" color={colors.inverseText} numberOfLines={1} maxFontSizeMultiplier={1.5}>
-        {`Tracking ${quality}`}
+        {text}
       </AppText>
     </View>
   );
