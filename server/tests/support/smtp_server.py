@@ -83,10 +83,11 @@ class SmtpHandler(socketserver.BaseRequestHandler):
 
 
 class SmtpServer(socketserver.ThreadingTCPServer):
+    allow_reuse_address = True
     daemon_threads = True
 
-    def __init__(self, certificate_path):
-        super().__init__((HOST, 0), SmtpHandler)
+    def __init__(self, certificate_path, port):
+        super().__init__((HOST, port), SmtpHandler)
         self.certificate_path = certificate_path
         self.security = "starttls"
         self.greeting = "220 localhost"
@@ -97,9 +98,9 @@ class SmtpServer(socketserver.ThreadingTCPServer):
 
 
 @contextmanager
-def run_smtp_server(certificate_path):
+def run_smtp_server(certificate_path, port=0):
     write_self_signed_certificate(certificate_path)
-    with SmtpServer(certificate_path) as server:
+    with SmtpServer(certificate_path, port) as server:
         threading.Thread(target=server.serve_forever, kwargs={"poll_interval": 0.01}, daemon=True).start()
         yield server
         server.shutdown()
