@@ -1,5 +1,5 @@
 import { ROLE_LABELS } from "@cubemark/common/labels";
-import { formatNumber } from "@cubemark/common/numbers";
+import { formatCount, formatNumber } from "@cubemark/common/numbers";
 import { ROLE_TONES } from "@cubemark/common/tokens";
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { Link } from "react-router";
@@ -28,7 +28,7 @@ const PERIOD_OPTIONS = { defaultPreset: "30d", maxDayCount: MAX_REPORT_DAY_COUNT
 function FigureLink({ count, text = formatNumber(count), label, to }) {
   if (count === 0) return <span className={styles.muted}>{text}</span>;
   return (
-    <Link to={to} aria-label={`${text} ${label}`}>
+    <Link to={to} aria-label={label}>
       {text}
     </Link>
   );
@@ -53,19 +53,27 @@ function FigureCells({ figures, range, maxMeasurementCount }) {
             data-from="medium"
             style={{ "--share": measurementCount / maxMeasurementCount }}
           />
-          <FigureLink count={measurementCount} label={`measurements by ${displayName}`} to={getPath("measurements")} />
+          <FigureLink
+            count={measurementCount}
+            label={`${formatCount(measurementCount, "measurement")} by ${displayName}`}
+            to={getPath("measurements")}
+          />
         </div>
       </td>
       <td data-numeric>
         <FigureLink
           count={editedCount}
           text={measurementCount > 0 ? `${editedPercentage}%` : "–"}
-          label={`of ${displayName}'s measurements edited by hand`}
+          label={`${editedPercentage}% of ${displayName}'s measurements edited by hand`}
           to={getPath("measurements", { edited: "true" })}
         />
       </td>
       <td data-numeric>
-        <FigureLink count={inspectionCount} label={`inspections by ${displayName}`} to={getPath("inspections")} />
+        <FigureLink
+          count={inspectionCount}
+          label={`${formatCount(inspectionCount, "inspection")} by ${displayName}`}
+          to={getPath("inspections")}
+        />
       </td>
       <td data-from="medium" data-numeric>
         {lastActivityAt ? (

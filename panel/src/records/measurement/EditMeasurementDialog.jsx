@@ -1,3 +1,4 @@
+import { formatBarcode, restoreGroupSeparators } from "@cubemark/common/barcodes";
 import { DIMENSION_LABELS } from "@cubemark/common/labels";
 import {
   createMeasurementFormSchema,
@@ -29,17 +30,25 @@ function ignoreEnter(event) {
   if (event.key === "Enter") event.preventDefault();
 }
 
+/** Converts an edited barcode text in `changes` to its stored form. A typed code has no symbology. */
+function restoreBarcode(changes) {
+  if (!("barcode" in changes)) return changes;
+  return { ...changes, barcode: changes.barcode && restoreGroupSeparators(changes.barcode), barcodeType: null };
+}
+
 export function EditMeasurementDialog({ measurement: currentMeasurement, onClose }) {
   const { units, branches } = useWorkspace();
   // The form is compared with the version it opened on, so that saving never reverts someone else's newer edit.
   const [measurement] = useState(currentMeasurement);
   const schema = createMeasurementFormSchema(measurement, units);
-  const form = useSchemaForm(schema, createMeasurementFormValues(measurement, units));
+  const initialTexts = {
+    ...createMeasurementFormValues(measurement, units),
+    barcode: formatBarcode(measurement.barcode ?? ""),
+  };
+  const form = useSchemaForm(schema, initialTexts);
   const mutation = useWorkspaceMutation({
     mutationFn: (values) => {
-      const changes = pickChangedFields(measurement, values);
-      // The symbology belongs to the scanned code, not to a typed replacement.
-      if ("barcode" in changes) changes.barcodeType = null;
+      const changes = restoreBarcode(pickChangedFields(schema.parse(initialTexts), values));
       return api.updateMeasurement(measurement.id, { ...changes, baseUpdatedAt: measurement.updatedAt });
     },
     successMessage: "Measurement saved",

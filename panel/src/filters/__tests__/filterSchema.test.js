@@ -1,0 +1,24 @@
+import { expect, test } from "vitest";
+
+import { applyFilterChanges, createKeyPredicate, isBranchId, isText, parseFilters } from "../filterSchema.js";
+
+const SCHEMA = { search: isText, branchId: isBranchId, mode: createKeyPredicate({ box: "Box" }) };
+
+test("parseFilters keeps valid values", () => {
+  const filters = { search: "50% & more", branchId: "none", mode: "box" };
+
+  expect(parseFilters(new URLSearchParams(filters), SCHEMA)).toEqual(filters);
+});
+
+test.each(["search=+", "branchId=7", "mode=toString", "constructor=1", "workspaceId=other"])(
+  "parseFilters ignores %s",
+  (query) => {
+    expect(parseFilters(new URLSearchParams(query), SCHEMA)).toEqual({});
+  },
+);
+
+test("applyFilterChanges sets and removes parameters, and keeps the others", () => {
+  const searchParams = new URLSearchParams("mode=box&sort=capturedAt");
+
+  expect(String(applyFilterChanges(searchParams, { mode: null, search: "a" }))).toBe("sort=capturedAt&search=a");
+});

@@ -1,0 +1,74 @@
+import { addLocalDays } from "@cubemark/common/dates";
+import fc from "fast-check";
+import { expect, test } from "vitest";
+
+import { buildBranchSeries, chooseInterval, INTERVAL_LABELS, sumValues } from "../branchSeries.js";
+
+function createReport(fromDate, countsByBranchId) {
+  const branches = countsByBranchId.map(([branchId, counts]) => ({
+    branchId,
+    name: branchId,
+    counts,
+    total: sumValues(counts),
+  }));
+  return { days: branches[0].counts.map((_, index) => addLocalDays(fromDate, index)), branches };
+}
+
+test("weeks start on Monday and are clipped to the period", () => {
+  const { buckets } = buildBranchSeries(createReport("2026-10-24", [["A", Array(10).fill(1)]]), "week");
+
+  expect(buckets.map(({ range }) => range)).toEqual([
+    { fromDate: "2026-10-24", toDate: "2026-10-25" },
+    { fromDate: "2026-10-26", toDate: "2026-11-01" },
+    { fromDate: "2026-11-02", toDate: "2026-11-02" },
+  ]);
+});
+
+test("months follow the calendar", () => {
+  const { series } = buildBranchSeries(createReport("2028-01-31", [["A", Array(31).fill(1)]]), "month");
+
+  expect(series[0].counts).toEqual([1, 29, 1]);
+});
+
+test("the busiest branch comes first and No branch last", () => {
+  const report = createReport("2027-01-01", [
+    [null, [9]],
+    ["A", [1]],
+    ["B", [5]],
+  ]);
+
+  expect(buildBranchSeries(report, "day").series.map(({ branchId }) => branchId)).toEqual(["B", "A", "none"]);
+});
+
+test("twenty branches have twenty colours", () => {
+  const report = createReport(
+    "2027-01-01",
+    Array.from({ length: 20 }, (_, index) => [`branch-${index}`, [1]]),
+  );
+
+  expect(new Set(buildBranchSeries(report, "day").series.map(({ color }) => color)).size).toBe(20);
+});
+
+test("each bucket's count is the sum of the days in its range, and no day is left out", () => {
+  const countsArbitrary = fc.array(fc.nat(50), { minLength: 1, maxLength: 366, size: "max" });
+  const intervalArbitrary = fc.constantFrom(...Object.keys(INTERVAL_LABELS));
+  const property = fc.property(fc.nat(800), countsArbitrary, intervalArbitrary, (dayOffset, counts, interval) => {
+    const report = createReport(addLocalDays("2026-01-01", dayOffset), [["A", counts]]);
+    const sumRange = ({ fromDate, toDate }) =>
+      sumValues(counts.filter((_, index) => report.days[index] >= fromDate && report.days[index] <= toDate));
+
+    const { buckets, series } = buildBranchSeries(report, interval);
+
+    expect(series[0].counts).toEqual(buckets.map(({ range }) => sumRange(range)));
+    expect(sumValues(series[0].counts)).toBe(sumValues(counts));
+  });
+  fc.assert(property, { seed: 1, numRuns: 40 });
+});
+
+test.each([
+  [31, "day"],
+  [90, "week"],
+  [365, "month"],
+])("%i days are grouped by %s", (dayCount, expectedInterval) => {
+  expect(chooseInterval(dayCount)).toBe(expectedInterval);
+});
