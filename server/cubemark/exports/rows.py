@@ -17,7 +17,7 @@ COLUMN_NAMES = (
 CENTIMETRE_HUNDREDTHS_PER_INCH = 254
 MILLIGRAM_HUNDREDTHS_PER_POUND = 45_359_237
 SYMBOLOGY_IDENTIFIER = re.compile(r"^\][A-Za-z][0-9]")
-CONTROL_CHARACTER_RUN = re.compile(r"[\x00-\x1f\x7f-\x9f]+")
+CONTROL_CHARACTER = re.compile(r"[\x00-\x1f\x7f-\x9f]")
 NON_WHITESPACE_CONTROL_CHARACTER = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\x7f-\x9f]")
 
 
@@ -102,8 +102,8 @@ def convert_to_pounds(grams: int) -> float:
 
 
 def format_barcode(barcode: str) -> str:
-    """Drop the scanner's prefix, which is not on the label, and show separators such as ASCII 29 as a space."""
-    return CONTROL_CHARACTER_RUN.sub(" ", SYMBOLOGY_IDENTIFIER.sub("", barcode)).strip()
+    """Drop the scanner's prefix, which is not on the label, and show the GS1 separator as <GS>."""
+    return CONTROL_CHARACTER.sub(" ", SYMBOLOGY_IDENTIFIER.sub("", barcode).replace("\x1d", "<GS>"))
 
 
 def replace_control_characters(text: str) -> str:

@@ -10,6 +10,7 @@ import unicodedata
 SEPARATOR_RUN = re.compile(r"[\x00-\x20\x7f]+")
 SYMBOLOGY_IDENTIFIER = re.compile(r"^\][a-z][0-9]")
 APPLICATION_IDENTIFIER = re.compile(r"\(([0-9]{2,4})\)")
+BARCODE_SEPARATOR = re.compile(r" |<gs>")
 UPC_A = re.compile(r"[0-9]{12}")
 
 
@@ -23,7 +24,8 @@ def normalize_text(text: str) -> str:
 def normalize_barcode(barcode: str) -> str:
     """Return the form that Android scans, iOS scans and typed entries of one label have in common."""
     code = SYMBOLOGY_IDENTIFIER.sub("", normalize_text(barcode))
-    code = APPLICATION_IDENTIFIER.sub(r"\1", code).replace(" ", "")
+    code = APPLICATION_IDENTIFIER.sub(r"\1", code)
+    code = BARCODE_SEPARATOR.sub("", code)
     return f"0{code}" if UPC_A.fullmatch(code) else code
 
 
