@@ -1,6 +1,7 @@
 import which from "which";
 
-const CHROMIUM_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+// The headless shell draws no browser interface, and so needs less processor time.
+const CHROMIUM_NAMES = ["chromium-headless-shell", "chromium", "chromium-browser", "google-chrome"];
 
 function findChromium() {
   const path =

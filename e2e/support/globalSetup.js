@@ -26,6 +26,8 @@ export default async function startServices({ metadata, projects }) {
   );
   const { outputDir: outputDirectory } = projects[0];
   for (const directory of [appDirectory, panelDirectory, outputDirectory]) mkdirSync(directory, { recursive: true });
+  // The API mounts /admin only when the panel exists at its start; the build then replaces this page.
+  writeFileSync(join(panelDirectory, "index.html"), "");
   const mailPath = join(runDirectory, "mail.jsonl");
   writeFileSync(mailPath, "");
 
