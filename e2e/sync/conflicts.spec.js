@@ -79,6 +79,17 @@ test("an operator is told when an edit that had synced is overwritten", async ({
   expect(first.listLostEdits()).toMatchObject([{ measurementId: id, code: "edit_conflict" }]);
 });
 
+test("an edit that arrived while the form was open is logged as overwritten", async ({ startOfflinePair }) => {
+  const { id, first, second, owner } = await startOfflinePair();
+  const recordInForm = second.getRecord(id);
+  await first.update(id, { notes: "earlier" });
+  await reconnectInOrder([first, second]);
+  await second.session.actions.updateMeasurement(recordInForm, { notes: "later" });
+  await second.sync();
+
+  expect(await listOutcomes(owner, id)).toContainEqual(["earlier", "overwritten"]);
+});
+
 test("successive offline edits of one phone do not conflict with each other", async ({ startOfflinePair }) => {
   const { id, first, owner } = await startOfflinePair();
   await first.update(id, { notes: "one" });

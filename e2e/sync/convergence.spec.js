@@ -1,5 +1,5 @@
 // SYNC_SEED and SYNC_RUN_COUNT select other and more runs than the defaults.
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { catchNotFound } from "../../app/src/sync/errors.js";
 import { addMember, createCompany } from "../support/accounts.js";

@@ -36,6 +36,7 @@ export async function listHistory(account, measurementId) {
 
 export const test = baseTest.extend({
   /** `startPhone`, with the phone stopped after the test. */
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads the dependencies from this pattern.
   openPhone: async ({}, provide) => {
     const phones = [];
     await provide(async (...parameters) => {

@@ -2,7 +2,7 @@
 import { randomUUID } from "node:crypto";
 
 import { createMeasurementSummary } from "@cubemark/common/measurements";
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { createImageBytes } from "./phones.js";
 

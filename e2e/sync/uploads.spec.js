@@ -5,6 +5,7 @@ import { createAccount, createMeasurement } from "../support/accounts.js";
 import { createImageBytes, expect, test as phoneTest } from "./phones.js";
 
 const test = phoneTest.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads the dependencies from this pattern.
   account: async ({}, provide) => provide(await createAccount()),
   phone: async ({ account, openPhone }, provide) => provide(await openPhone(account, account.personalWorkspace)),
 });

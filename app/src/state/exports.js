@@ -24,16 +24,16 @@ export function useCsvExport() {
   }
 
   // When the connection fails midway the export fails, instead of silently holding only the phone's records.
-  async function exportMatches(filters) {
+  async function exportMatches(filters, isIncluded = () => true) {
     const remoteRecords = isLocalOnly
       ? []
       : await fetchAllMeasurements(api, { ...pickActiveFilters(filters), workspaceId });
     const view = records.getWorkspaceView(workspaceId);
     const localMatches = filterRecords(view.measurement, filters, timeZone);
     const { isDeleted } = records;
-    await exportMeasurements(
-      mergeRecords({ remoteRecords, hasMore: false, localMatches, localRecordsById: view.recordsById, isDeleted }),
-    );
+    const localRecordsById = view.recordsById;
+    const matches = mergeRecords({ remoteRecords, hasMore: false, localMatches, localRecordsById, isDeleted });
+    await exportMeasurements(matches.filter(({ id }) => isIncluded(id)));
   }
 
   return { exportMeasurements, exportMatches };

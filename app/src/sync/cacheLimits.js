@@ -1,5 +1,4 @@
 import { isUnsent } from "./entries.js";
-import { compareNewestFirst } from "./recordView.js";
 
 export const MAX_CACHED_RECORD_COUNT = 2000;
 // Android limits AsyncStorage to 6 MB. The remainder covers SQLite's page overhead and other users' unsent work.
@@ -18,10 +17,9 @@ export function createCacheTrimmer({ partition, records, feeds }) {
     let excessCount = records.countSyncedEntries() - MAX_CACHED_RECORD_COUNT;
     let excessByteCount = partition.getTotalByteCount() - MAX_PARTITION_BYTE_COUNT;
     if (excessCount <= 0 && excessByteCount <= 0) return [];
-    const isOpen = (row) => Number(row.entry.workspaceId === openWorkspaceId);
-    const rows = listSyncedRows().sort(
-      (left, right) => isOpen(right) - isOpen(left) || compareNewestFirst(left, right),
-    );
+    const isOpen = (row) => row.entry.workspaceId === openWorkspaceId;
+    const syncedRows = listSyncedRows();
+    const rows = [...syncedRows.filter(isOpen), ...syncedRows.filter((row) => !isOpen(row))];
     const evictedRows = [];
     while (rows.length > 0 && (excessCount > 0 || excessByteCount > 0)) {
       const row = rows.pop();
@@ -51,7 +49,7 @@ export function createCacheTrimmer({ partition, records, feeds }) {
 
   async function evictFiles() {
     const countFiles = (row) => Object.keys(row.entry.files).length;
-    const rows = listSyncedRows().filter(countFiles).sort(compareNewestFirst);
+    const rows = listSyncedRows().filter(countFiles);
     let fileCount = 0;
     const evictedRows = rows.filter((row) => {
       fileCount += countFiles(row);

@@ -3,6 +3,7 @@ import { createStore } from "zustand/vanilla";
 import { createLock } from "./lock.js";
 
 const WRITE_DELAY_MS = 500;
+const RETRY_DELAY_MS = 5000;
 
 function getDraftName({ workspaceId, kind, id }) {
   return `draft/${workspaceId}/${kind}/${id}`;
@@ -43,9 +44,11 @@ export function createDraftStore({ partition, releaseFiles }) {
     return runExclusive(writeChangedDrafts);
   }
 
-  /** For callers that cannot show a failure: the partition reports it, and the next flush repeats the write. */
+  /** For callers that cannot show a failure: the partition reports it, and the write is repeated. */
   function flushDraftsInBackground() {
-    return flushDrafts().catch(() => {});
+    return flushDrafts().catch((error) => {
+      if (error.code !== "session_closed") timer ??= setTimeout(flushDraftsInBackground, RETRY_DELAY_MS);
+    });
   }
 
   function getDraft(scope, id) {

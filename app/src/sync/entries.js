@@ -36,6 +36,11 @@ export function isPendingDeletion(entry) {
   return entry.changes[entry.changes.length - 1]?.action === "delete";
 }
 
+/** Lists the records that should reach the server before an inspection does. */
+export function listLinkedIds({ measurementId, correctsInspectionId }) {
+  return [measurementId, correctsInspectionId].filter(Boolean);
+}
+
 /** Lists the photos of a measurement, of an inspection's items, or of a change's `fields`. */
 export function listPhotos({ photos = [], items = [] }) {
   return [...photos, ...items.flatMap((item) => item.photos)];
@@ -59,7 +64,10 @@ function settleEntry(entry) {
   return { ...entry, files, error: null };
 }
 
-/** Appends `change`. The local paths of its photos and model move to `entry.files`. */
+/**
+ * Appends `change`, whose `baseUpdatedAt` defaults to that of `entry.base`. The local paths of its photos and model
+ * move to `entry.files`.
+ */
 export function appendChange(entry, change) {
   const { modelPath, ...fields } = change.fields;
   const files = { ...entry.files };
@@ -68,8 +76,8 @@ export function appendChange(entry, change) {
     if (path) files[id] ??= { path, fileKey: fileKey ?? null };
   }
   const storedFields = mapPhotoLists(fields, (photos) => photos.map(({ path, uploadState, ...photo }) => photo));
-  const baseUpdatedAt = entry.base?.updatedAt ?? null;
-  const minUpdatedAtMs = baseUpdatedAt ? Date.parse(baseUpdatedAt) : 0;
+  const baseUpdatedAt = change.baseUpdatedAt ?? entry.base?.updatedAt ?? null;
+  const minUpdatedAtMs = entry.base?.updatedAt ? Date.parse(entry.base.updatedAt) : 0;
   const changes = [...entry.changes, { ...change, fields: storedFields, baseUpdatedAt, minUpdatedAtMs }];
   return { ...entry, changes, files };
 }

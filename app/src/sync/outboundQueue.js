@@ -2,7 +2,7 @@ import { ApiError } from "@cubemark/common/api/errors";
 import { createStore } from "zustand/vanilla";
 
 import { getBackoffMs } from "./backgroundTask.js";
-import { clearFileKeys } from "./entries.js";
+import { clearFileKeys, listLinkedIds } from "./entries.js";
 import { LocalError } from "./errors.js";
 
 const MAX_UPLOAD_RETRY_COUNT = 5;
@@ -48,7 +48,7 @@ export function createOutboundQueue({ api, records, clock, time, uploadFiles, se
   }
 
   function isWaitingForLinkedRecord({ changes: [{ fields }] }) {
-    return [fields.measurementId, fields.correctsInspectionId].some((linkedId) => {
+    return listLinkedIds(fields).some((linkedId) => {
       const linkedEntry = records.getEntry(linkedId);
       return linkedEntry !== null && !linkedEntry.base && !linkedEntry.error;
     });

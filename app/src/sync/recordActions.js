@@ -1,4 +1,11 @@
-import { appendChange, createEntry, discardChanges, isPendingDeletion, requeueRefusedEntry } from "./entries.js";
+import {
+  appendChange,
+  createEntry,
+  discardChanges,
+  isPendingDeletion,
+  listLinkedIds,
+  requeueRefusedEntry,
+} from "./entries.js";
 import { CAPTURE_KEYS, EDITABLE_KEYS, pickFields } from "./payloads.js";
 import { buildRecord } from "./recordView.js";
 
@@ -41,10 +48,10 @@ export function createRecordActions({ records, account, clock, createId, onQueue
   const storedChanges = records.listUnsentEntries().flatMap((entry) => entry.changes);
   let lastOrder = storedChanges.reduce((maxOrder, change) => Math.max(maxOrder, change.order), 0);
 
-  function queueChange(entry, action, fields) {
+  function queueChange(entry, action, fields, baseUpdatedAt) {
     lastOrder += 1;
     const timestamp = clock.createTimestamp();
-    return appendChange(entry, { changeId: createId(), action, fields, order: lastOrder, timestamp });
+    return appendChange(entry, { changeId: createId(), action, fields, order: lastOrder, timestamp, baseUpdatedAt });
   }
 
   async function saveEntry(id, update) {
@@ -78,11 +85,11 @@ export function createRecordActions({ records, account, clock, createId, onQueue
     });
   }
 
-  function queueUpdate(entry, fields) {
+  function queueUpdate(entry, fields, baseUpdatedAt) {
     const editedFields = pickEditedFields(buildRecord(entry), fields);
     if (Object.keys(editedFields).length === 0) return requeueRefusedEntry(entry);
     if ("branchId" in editedFields) editedFields.branchName = getBranchName(entry.workspaceId, fields.branchId);
-    return requeueRefusedEntry(queueChange(entry, "update", editedFields));
+    return requeueRefusedEntry(queueChange(entry, "update", editedFields, baseUpdatedAt));
   }
 
   function queueDelete(entry) {
@@ -114,9 +121,11 @@ export function createRecordActions({ records, account, clock, createId, onQueue
       );
     },
 
+    /** `measurement` is the version that the operator saw, which a pull may have replaced while the form was open. */
     async updateMeasurement(measurement, fields) {
+      const seenUpdatedAt = measurement.syncState === "synced" ? measurement.updatedAt : null;
       const savedRecord = await saveEntry(measurement.id, (entry) => {
-        const nextEntry = queueUpdate(entry ?? createRemoteEntry(measurement), fields);
+        const nextEntry = queueUpdate(entry ?? createRemoteEntry(measurement), fields, seenUpdatedAt);
         return nextEntry.changes.length > 0 ? nextEntry : entry;
       });
       return savedRecord ?? measurement;
@@ -135,7 +144,11 @@ export function createRecordActions({ records, account, clock, createId, onQueue
       );
     },
 
+    /** An inspection also retries a linked record whose upload failed, so that it does not arrive without its link. */
     async retryRecord(id) {
+      for (const linkedId of listLinkedIds(records.getRecord(id) ?? {})) {
+        if (records.getEntry(linkedId)?.error?.code === "upload_failed") await saveEntry(linkedId, requeueRefusedEntry);
+      }
       await saveEntry(id, requeueRefusedEntry);
     },
 

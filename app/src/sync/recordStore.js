@@ -23,11 +23,24 @@ function getRecordWithDamage(row) {
   return row.recordWithDamage;
 }
 
+// A full sort after each acknowledgement would block the screen while a long queue is sent.
+function mergeSortedRows(leftRows, rightRows) {
+  const mergedRows = [];
+  let rightIndex = 0;
+  for (const row of leftRows) {
+    while (rightIndex < rightRows.length && compareNewestFirst(rightRows[rightIndex], row) < 0) {
+      mergedRows.push(rightRows[rightIndex++]);
+    }
+    mergedRows.push(row);
+  }
+  return mergedRows.concat(rightRows.slice(rightIndex));
+}
+
 function buildWorkspaceView(rows) {
   const unsentRows = rows.filter((row) => isUnsent(row.entry));
   const damagedIds = new Set(unsentRows.map((row) => row.record.measurementId));
   const view = { measurement: [], inspection: [], recordsById: new Map(), unsentRows };
-  for (const row of rows.filter(({ entry }) => !isPendingDeletion(entry)).sort(compareNewestFirst)) {
+  for (const row of rows.filter(({ entry }) => !isPendingDeletion(entry))) {
     const record = damagedIds.has(row.id) ? getRecordWithDamage(row) : row.record;
     view[row.entry.kind].push(record);
     view.recordsById.set(row.id, record);
@@ -48,12 +61,21 @@ export function createRecordStore({ partition, releaseFiles }) {
   const workspaceViews = new Map();
   const state = createStore(() => ({ revision: 0 }));
   const runExclusive = createLock();
+  const changedIds = new Set(rows.keys());
+  let sortedRows = [];
 
   const getEntry = (id) => rows.get(id)?.entry ?? null;
   const listUnsentEntries = () => [...unsentIds].map(getEntry);
 
+  /** Lists `{id, entry, record, timeMs}`, newest first, of one workspace or of all. */
   function listRows(workspaceId) {
-    return [...rows.values()].filter((row) => !workspaceId || row.entry.workspaceId === workspaceId);
+    if (changedIds.size > 0) {
+      const unchangedRows = sortedRows.filter((row) => !changedIds.has(row.id));
+      const changedRows = [...changedIds].map((id) => rows.get(id)).filter(Boolean);
+      sortedRows = mergeSortedRows(unchangedRows, changedRows.sort(compareNewestFirst));
+      changedIds.clear();
+    }
+    return sortedRows.filter((row) => !workspaceId || row.entry.workspaceId === workspaceId);
   }
 
   function publishChange() {
@@ -63,6 +85,7 @@ export function createRecordStore({ partition, releaseFiles }) {
 
   function commitTransitions(transitions) {
     for (const { id, row } of transitions) {
+      changedIds.add(id);
       if (row) rows.set(id, row);
       else rows.delete(id);
       if (row && isUnsent(row.entry)) unsentIds.add(id);

@@ -1,5 +1,6 @@
 // Search normalisation. The server applies the same rules; common/fixtures/search.json tests both.
 const NON_ASCII = /[\u0080-\uffff]/;
+const SINGLE_ASCII_WORD = /^[!-~]+$/;
 const SEPARATOR_RUN = /[\x00-\x20\x7f]+/g;
 const SYMBOLOGY_IDENTIFIER = /^\][a-z][0-9]/;
 const APPLICATION_IDENTIFIER = /\(([0-9]{2,4})\)/g;
@@ -18,7 +19,9 @@ function foldCase(text) {
 
 /** Folds case and compatibility forms, and replaces each run of spaces and control characters with one space. */
 export function normalizeText(text) {
-  return text ? foldCase(text).replace(SEPARATOR_RUN, " ").replace(/^ | $/g, "") : "";
+  if (!text) return "";
+  if (SINGLE_ASCII_WORD.test(text)) return text.toLowerCase();
+  return foldCase(text).replace(SEPARATOR_RUN, " ").replace(/^ | $/g, "");
 }
 
 function stripBarcodeMarkers(normalizedText) {

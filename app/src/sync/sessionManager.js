@@ -72,16 +72,37 @@ export function createSessionManager({ deviceAdapters, createApiClient, openLive
     return userSession;
   }
 
+  // A signed-out user keeps only unsent work and drafts, because all of a phone's users share one storage limit.
+  // This opens a session of its own, into which no late response can write. After a failure the cache just stays.
+  async function clearCaches(userId) {
+    async function openAndClear() {
+      const { engine, media } = await loadUserSession(userId, null);
+      await Promise.all([engine.clearCaches(), media.clearDownloads()]);
+    }
+    await Promise.allSettled([openAndClear()]);
+  }
+
+  async function endSession(nextState) {
+    const userSession = detachSession(nextState);
+    if (!userSession) return;
+    await userSession.close();
+    await clearCaches(userSession.userId);
+  }
+
   async function restoreSession() {
     await checkFormatVersion(keyValueStore);
     clock.restoreCalibration(await readJson(CLOCK_KEY).catch(() => null));
     const login = await readJson(LOGIN_KEY);
     // SecureStore throws when a backup was restored without its encryption key. Signing in again replaces the token.
     const token = login && (await tokenStore.readToken().catch(() => null));
-    if (!token) return detachSession({ expiredEmail: login?.email ?? null });
+    if (!token) {
+      detachSession({ expiredEmail: login?.email ?? null });
+      return login && clearCaches(login.userId);
+    }
     const userSession = await loadUserSession(login.userId, token);
-    if (!userSession.account.getUser())
-      throw new LocalError("storage_unreadable", `User ${login.userId} has no account`);
+    if (!userSession.account.getUser()) {
+      throw new LocalError("storage_unreadable", `The account of user ${login.userId} is not stored`);
+    }
     startSession(userSession, token);
   }
 
@@ -94,7 +115,7 @@ export function createSessionManager({ deviceAdapters, createApiClient, openLive
     return runExclusive(async () => {
       if (token !== currentToken) return;
       const expiredEmail = state.getState().userSession.account.getUser().email;
-      await detachSession({ expiredEmail }).closeAndClearCaches();
+      await endSession({ expiredEmail });
       await Promise.allSettled([tokenStore.deleteToken()]);
     });
   }
@@ -102,7 +123,7 @@ export function createSessionManager({ deviceAdapters, createApiClient, openLive
   // The login key names the token's owner. It is removed first and written last, so that no crash can pair one
   // user's queue with another user's token.
   async function signIn({ token, user }) {
-    if (state.getState().userSession) await detachSession({ status: "loading" }).closeAndClearCaches();
+    if (state.getState().userSession) await endSession({ status: "loading" });
     await checkFormatVersion(keyValueStore);
     await keyValueStore.removeItem(LOGIN_KEY);
     await tokenStore.writeToken(token);
@@ -116,13 +137,11 @@ export function createSessionManager({ deviceAdapters, createApiClient, openLive
 
   async function signOut() {
     const token = currentToken;
+    const api = createApi(() => token);
     // Signing out works offline too; the server's session then expires on its own.
-    if (token)
-      createApi(() => token)
-        .logOut()
-        .catch(() => {});
+    if (token) api.logOut().catch(() => {});
     await forgetLogin();
-    await detachSession()?.closeAndClearCaches();
+    await endSession();
   }
 
   async function eraseAccountData() {

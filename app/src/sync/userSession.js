@@ -21,10 +21,10 @@ async function removeSubmittedDrafts({ drafts, records }) {
  */
 export async function openUserSession({ userId, token, deviceAdapters, server, clock, time, connection }) {
   const { keyValueStore, files, network, createId } = deviceAdapters;
-  let isStopped = false;
+  let isClosed = false;
 
   const api = server.createApi(() => {
-    if (isStopped) throw new LocalError("session_closed", `The session of user ${userId} is closed`);
+    if (isClosed) throw new LocalError("session_closed", `The session of user ${userId} is closed`);
     return token;
   });
   const partition = await openPartition(keyValueStore, userId);
@@ -51,10 +51,11 @@ export async function openUserSession({ userId, token, deviceAdapters, server, c
   await removeSubmittedDrafts(stores);
   if (!partition.hasUnreadableValues) await media.deleteOrphanFiles();
 
-  async function stopSyncing() {
-    isStopped = true;
+  async function close() {
+    isClosed = true;
     engine.stop();
     await drafts.flushDraftsInBackground();
+    await partition.close();
   }
 
   return {
@@ -63,6 +64,7 @@ export async function openUserSession({ userId, token, deviceAdapters, server, c
     api,
     engine,
     actions,
+    close,
 
     /** Deletes the file unless a record or a draft refers to it. */
     async deleteLocalFile(path) {
@@ -70,21 +72,8 @@ export async function openUserSession({ userId, token, deviceAdapters, server, c
       await releaseFiles([path]);
     },
 
-    async close() {
-      await stopSyncing();
-      await partition.close();
-    },
-
-    /** Keeps unsent work and drafts. The cache goes, because all of a phone's users share one storage limit. */
-    async closeAndClearCaches() {
-      await stopSyncing();
-      await Promise.allSettled([engine.clearCaches(), media.clearDownloads()]);
-      await partition.close();
-    },
-
     async erase() {
-      await stopSyncing();
-      await partition.close();
+      await close();
       await partition.erase();
       await media.eraseFiles();
     },

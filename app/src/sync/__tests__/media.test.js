@@ -47,6 +47,18 @@ describe("uploads", () => {
     expect(phone.getRecord(id).syncState).toBe("synced");
   });
 
+  test("retrying an inspection also retries its measurement, which is sent first", async () => {
+    const { phone, server } = await startStubPhone();
+    server.routes[UPLOAD_ROUTE] = failWith(507, "storage_full");
+    const measurement = await createWithPhotos(phone, 1);
+    const { id } = await phone.submitInspection({ measurementId: measurement.id, photos: [await phone.takePhoto()] });
+    await advanceTime(600_000);
+    delete server.routes[UPLOAD_ROUTE];
+    await phone.session.actions.retryRecord(id);
+    await advanceTime(0);
+    expect(server.measurements.get(measurement.id).sequence).toBeLessThan(server.inspections.get(id).sequence);
+  });
+
   test("an uploaded photo is not uploaded again after a restart", async () => {
     const { phone, server } = await startStubPhone();
     server.routes["POST /measurements"] = loseResponse;

@@ -153,14 +153,14 @@ describe("drafts", () => {
     expect(phone.session.drafts.getDraft(scope, "draft")).not.toBeNull();
   });
 
-  test("a failed write is reported, and the next flush repeats it", async () => {
+  test("a failed write is reported and repeated", async () => {
     const { phone, store, scope } = await startWithScope();
     jest.spyOn(store, "setItem").mockImplementationOnce(rejectCall);
     phone.session.drafts.saveDraft(scope, { id: "draft" });
     await advanceTime(500);
     expect(phone.session.partition.state.getState().storageError.code).toBe("device_storage_full");
 
-    await phone.session.drafts.flushDrafts();
+    await advanceTime(5000);
     expect(findKey(phone, "/draft/")).toBeDefined();
   });
 
