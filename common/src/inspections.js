@@ -36,7 +36,7 @@ function describeSource({ source, editedAfterCapture }) {
 /** Lists the `{label, value}` facts of an inspection's measurement summary, leaving out those that it lacks. */
 export function listSummaryFacts(summary, { units, timeZone }) {
   return [
-    { label: "Dimensions (L × W × H)", value: formatDimensions(summary, units) },
+    { label: "L × W × H", value: formatDimensions(summary, units) },
     { label: "Volume", value: formatVolume(summary.volumeCm3, units) },
     { label: "Cargo type", value: MODE_LABELS[summary.mode] },
     { label: "Chargeable weight", value: formatWeight(summary.chargeableWeightKg, units) },

@@ -1,13 +1,9 @@
-import { getPreviewOptions } from "../previewOptions.js";
-
 /**
  * A page cannot write a PDF by itself, so the "file" is the report's real HTML, to be printed from the browser.
  * A flow defines `globalThis.printReportToPdf`, which prints it in Chromium and resolves to the PDF's data URI.
- * The preview option `printer=broken` simulates a full disk.
  */
 export const printer = {
   async printToFile({ html, pageSize }) {
-    if (getPreviewOptions().printer === "broken") throw new Error("The printer stand-in is set to fail.");
     if (globalThis.printReportToPdf) {
       const response = await fetch(await globalThis.printReportToPdf({ html, pageSize }));
       return URL.createObjectURL(await response.blob());

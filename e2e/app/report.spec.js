@@ -129,9 +129,9 @@ test("Share sends a text summary", async ({ page }) => {
   const { id } = await openNewReport(page);
 
   await pressButton(page, "Share");
-  const [download] = await Promise.all([page.waitForEvent("download"), pressButton(page, "Send as a message")]);
+  const [download] = await Promise.all([page.waitForEvent("download"), pressButton(page, "Send this summary")]);
 
   const text = await readFile(await download.path(), "utf8");
   expect(text).toContain(`Damage report ${formatReportNumber(id)}\nShipment: SHP-20418`);
-  expect(text).toContain("1. Crushed, moderate. Responsible party: Carrier. 1 photo.");
+  expect(text).toContain("1. Crushed, moderate (1 photo)\nResponsible party: Carrier");
 });

@@ -1,6 +1,7 @@
 // Prints the app's report HTML in Chromium, the engine behind expo-print on Android, and reads the PDF.
 import { readFile } from "node:fs/promises";
 
+// Pinned in package.json: the PDF.js of later unpdf versions needs Node 22 to read images.
 import { extractText, getDocumentProxy, getResolvedPDFJS } from "unpdf";
 
 const POINTS_PER_INCH = 72;

@@ -66,6 +66,6 @@ const styles = StyleSheet.create({
   focusedBox: { borderColor: tones.primary.solid },
   invalidBox: { borderColor: tones.danger.solid },
   row: { minHeight: scaleSize(48), flexDirection: "row", alignItems: "center", gap: spacing.sm },
-  rowLabel: { width: scaleSize(104) },
+  rowLabel: { width: scaleSize(104), paddingVertical: spacing.sm },
   rowNote: { paddingBottom: spacing.md },
 });

@@ -7,24 +7,29 @@ import {
 } from "@cubemark/common/labels";
 import { formatCount } from "@cubemark/common/numbers";
 
-function formatItemLine({ type, severity, responsibleParty, photos }, index) {
+function formatItemLines({ type, severity, responsibleParty, photos }, index) {
   const damage = `${DAMAGE_TYPE_LABELS[type]}, ${SEVERITY_LABELS[severity].toLowerCase()}`;
-  const party = `Responsible party: ${RESPONSIBLE_PARTY_LABELS[responsibleParty]}`;
-  return `${index + 1}. ${damage}. ${party}. ${formatCount(photos.length, "photo")}.`;
+  return [
+    `${index + 1}. ${damage} (${formatCount(photos.length, "photo")})`,
+    `Responsible party: ${RESPONSIBLE_PARTY_LABELS[responsibleParty]}`,
+  ];
 }
 
 /** Builds the short notice of damage that fits in a chat message. */
 export function buildReportText(inspection, workspace) {
   const { id, shipmentRef, branchName, createdByName, submittedAt, correctsInspectionId, correctionIds } = inspection;
-  return [
-    `Damage report ${formatReportNumber(id)}`,
-    `Shipment: ${shipmentRef}`,
-    correctsInspectionId && `Corrects ${formatReportNumber(correctsInspectionId)}`,
-    correctionIds.length > 0 && `Corrected by ${correctionIds.map(formatReportNumber).join(", ")}`,
-    ...inspection.items.map(formatItemLine),
-    [createdByName, workspace.name, branchName].filter(Boolean).join(", "),
-    formatTimestamp(submittedAt, workspace.timeZone),
-  ]
-    .filter(Boolean)
-    .join("\n");
+  const paragraphs = [
+    [
+      `Damage report ${formatReportNumber(id)}`,
+      `Shipment: ${shipmentRef}`,
+      correctsInspectionId && `Corrects ${formatReportNumber(correctsInspectionId)}`,
+      correctionIds.length > 0 && `Corrected by ${correctionIds.map(formatReportNumber).join(", ")}`,
+    ],
+    inspection.items.flatMap(formatItemLines),
+    [
+      [createdByName, workspace.name, branchName].filter(Boolean).join(", "),
+      formatTimestamp(submittedAt, workspace.timeZone),
+    ],
+  ];
+  return paragraphs.map((lines) => lines.filter(Boolean).join("\n")).join("\n\n");
 }

@@ -1,6 +1,5 @@
 import { formatTime, formatTimeOrDate } from "@cubemark/common/dates";
-import { formatDamageTypes, getWorstSeverity, listNumberedPhotos } from "@cubemark/common/inspections";
-import { formatCount } from "@cubemark/common/numbers";
+import { formatDamageTypes, getWorstSeverity } from "@cubemark/common/inspections";
 import { SEVERITY_TONES } from "@cubemark/common/tokens";
 import { StyleSheet, View } from "react-native";
 
@@ -28,7 +27,6 @@ export function InspectionRow({ inspection, onPress, isInDayGroup = false }) {
     formatInstant(inspection.submittedAt ?? inspection.updatedAt, timeZone),
     inspection.correctsInspectionId && "Correction",
     formatDamageTypes(inspection),
-    isDraft && formatCount(listNumberedPhotos(inspection).length, "photo"),
   ];
   return (
     <Touchable onPress={onPress} style={styles.row}>

@@ -42,7 +42,9 @@ export function PhotoField({ photos, onChange, maxCount, recoveryKey, error }) {
   return (
     <View style={styles.field}>
       <View style={styles.header}>
-        <AppText color={colors.mutedText}>Photos</AppText>
+        <AppText variant="label" color={colors.secondaryText}>
+          Photos
+        </AppText>
         <AppText variant="caption" color={colors.mutedText}>{`${photos.length} of ${maxCount}`}</AppText>
       </View>
       {photos.length + pendingCount > 0 && (

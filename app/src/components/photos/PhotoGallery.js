@@ -17,6 +17,16 @@ function ThumbnailImage({ photo }) {
   return <Icon name="cloud-offline-outline" size={24} color={colors.mutedText} />;
 }
 
+function Tag({ text, style }) {
+  return (
+    <View style={[styles.tag, style]}>
+      <AppText variant="badge" color={colors.inverseText} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
 function Thumbnail({ photo, number, onPress, onRemove }) {
   const { workspace } = useWorkspace();
   const caption = photo.imported ? "Imported" : photo.takenAt && formatTime(photo.takenAt, workspace.timeZone);
@@ -28,13 +38,8 @@ function Thumbnail({ photo, number, onPress, onRemove }) {
         style={styles.tile}
       >
         <ThumbnailImage photo={photo} />
-        {Boolean(caption) && (
-          <View style={styles.caption}>
-            <AppText variant="badge" color={colors.inverseText} numberOfLines={1} maxFontSizeMultiplier={1.3}>
-              {caption}
-            </AppText>
-          </View>
-        )}
+        <Tag text={String(number)} style={styles.number} />
+        {Boolean(caption) && <Tag text={caption} style={styles.caption} />}
       </Touchable>
       {onRemove && (
         <Touchable aria-label={`Remove photo ${number}`} onPress={() => onRemove(photo)} style={styles.removeButton}>
@@ -92,9 +97,10 @@ const styles = StyleSheet.create({
     borderRadius: radii.input,
     backgroundColor: tones.neutral.tint,
   },
-  caption: {
+  number: { top: scaleSize(6) },
+  caption: { bottom: scaleSize(6) },
+  tag: {
     position: "absolute",
-    bottom: scaleSize(6),
     left: scaleSize(6),
     paddingHorizontal: scaleSize(6),
     paddingVertical: scaleSize(2),

@@ -34,10 +34,16 @@ function ExportProgress({ progress: { preparedCount, photoCount }, onCancel }) {
   );
 }
 
-/** "Export PDF" produces the file. "Share" sends the report as a short message. */
+/** "Export PDF" produces the file. "Share" previews a short message, and offers the file as the alternative. */
 export function ExportActions({ inspection }) {
   const { exportPdf, cancelExport, progress, problem } = useReportExport(inspection);
   const [isSharing, setIsSharing] = useState(false);
+
+  function exportFromSheet() {
+    setIsSharing(false);
+    exportPdf();
+  }
+
   if (progress) return <ExportProgress progress={progress} onCancel={cancelExport} />;
   return (
     <>
@@ -46,7 +52,9 @@ export function ExportActions({ inspection }) {
         <Button title="Share" icon="share-outline" variant="tinted" onPress={() => setIsSharing(true)} />
         <Button title="Export PDF" icon="document-text-outline" onPress={exportPdf} />
       </ButtonRow>
-      {isSharing && <ShareSheet inspection={inspection} onClose={() => setIsSharing(false)} />}
+      {isSharing && (
+        <ShareSheet inspection={inspection} onExportPdf={exportFromSheet} onClose={() => setIsSharing(false)} />
+      )}
     </>
   );
 }

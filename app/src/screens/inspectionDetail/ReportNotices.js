@@ -22,8 +22,8 @@ function UploadNotice({ inspection }) {
     <Banner
       tone={isOffline ? "warning" : "primary"}
       icon={isOffline ? "cloud-offline-outline" : "cloud-upload-outline"}
-      title={isOffline ? "Saved on this phone, waiting for a connection" : "Uploading"}
-      message={`Still to upload: ${pendingParts.filter(Boolean).join(", ")}. You can export the PDF now.`}
+      title={isOffline ? "Saved, waiting for a connection" : "Uploading"}
+      message={`Still to upload: ${pendingParts.filter(Boolean).join(", ")}.`}
     />
   );
 }

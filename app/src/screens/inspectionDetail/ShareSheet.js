@@ -8,10 +8,9 @@ import { Sheet } from "../../components/Sheet.js";
 import { buildReportText } from "../../exports/reportText.js";
 import { useDeviceAdapters } from "../../state/services.js";
 import { useWorkspace } from "../../state/workspace.js";
-import { colors } from "../../theme/index.js";
 
 /** Previews the report as a message. It stays open under the system share sheet, which iOS presents on top of it. */
-export function ShareSheet({ inspection, onClose }) {
+export function ShareSheet({ inspection, onExportPdf, onClose }) {
   const { sharing } = useDeviceAdapters();
   const { workspace } = useWorkspace();
   const [hasFailed, setHasFailed] = useState(false);
@@ -21,19 +20,17 @@ export function ShareSheet({ inspection, onClose }) {
     sharing.shareText(text).then(onClose, () => setHasFailed(true));
   }
 
+  const footer = (
+    <>
+      <Button title="Send this summary" icon="chatbubble-outline" onPress={shareSummary} />
+      <Button title="Send the PDF with photos" icon="document-text-outline" variant="tinted" onPress={onExportPdf} />
+    </>
+  );
   return (
-    <Sheet
-      isVisible
-      title="Share a summary"
-      onClose={onClose}
-      footer={<Button title="Send as a message" icon="share-outline" onPress={shareSummary} />}
-    >
+    <Sheet isVisible title="Share report" onClose={onClose} footer={footer}>
       <Card>
         <AppText selectable>{text}</AppText>
       </Card>
-      <AppText variant="caption" color={colors.mutedText}>
-        A quick notice for a driver or dispatcher. For a claim, send the full report with its photos through Export PDF.
-      </AppText>
       {hasFailed && <Banner tone="danger" title="Sharing didn't open. Try again, or copy the text." />}
     </Sheet>
   );

@@ -23,7 +23,7 @@ function useFieldProps(control, name) {
 function DamageTypeField({ value, onChange, error }) {
   return (
     <View style={[styles.block, styles.typeField]}>
-      <AppText aria-hidden color={colors.mutedText}>
+      <AppText aria-hidden variant="label" color={colors.secondaryText}>
         Damage type
       </AppText>
       <View role="radiogroup" aria-label="Damage type" style={styles.typeGrid}>
@@ -68,21 +68,23 @@ export function DamageItemCard({ control, draftId, index }) {
         layout="row"
         options={RESPONSIBLE_PARTY_OPTIONS}
       />
-      <FormTextField
-        control={control}
-        name={`${name}.notes`}
-        label="Notes"
-        layout="row"
-        placeholder="Where, and how many"
-        multiline
-        style={styles.notes}
-      />
+      <View style={styles.block}>
+        <FormTextField
+          control={control}
+          name={`${name}.notes`}
+          label="Notes"
+          placeholder="Where, and how many pieces (optional)"
+          multiline
+          scrollEnabled={false}
+          style={styles.notes}
+        />
+      </View>
     </RowCard>
   );
 }
 
 const styles = StyleSheet.create({
-  block: { paddingTop: spacing.md, paddingBottom: spacing.lg },
+  block: { paddingVertical: spacing.md },
   typeField: { gap: spacing.sm },
   typeGrid: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
   typeChip: { minWidth: "30%", flexGrow: 1, justifyContent: "center", paddingHorizontal: spacing.xs },

@@ -53,7 +53,7 @@ function FormNotices({ correctsInspectionId }) {
           tone="primary"
           icon="git-compare-outline"
           title={`Corrects ${formatReportNumber(correctsInspectionId)}`}
-          message="Change what was wrong. The original stays on record."
+          message="The original stays on record."
         />
       )}
     </>
@@ -131,6 +131,7 @@ export function InspectionForm({ initialDraft, isResumed }) {
             label="Overall notes"
             placeholder="Seal, packaging, who was present (optional)"
             multiline
+            scrollEnabled={false}
           />
         </Card>
         <AppText variant="caption" color={colors.mutedText} align="center">

@@ -4,6 +4,7 @@ import { getMeasurementTitle } from "@cubemark/common/measurements";
 import { formatDimensions, formatWeight } from "@cubemark/common/units";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
 
 import { BarcodeScannerModal } from "../../components/barcode/BarcodeScannerModal.js";
 import { RowCard } from "../../components/Card.js";
@@ -13,7 +14,7 @@ import { ListRow } from "../../components/ListRow.js";
 import { FormPickerField } from "../../components/PickerField.js";
 import { FormTextField } from "../../components/TextField.js";
 import { useUnits, useWorkspace } from "../../state/workspace.js";
-import { colors } from "../../theme/index.js";
+import { colors, spacing } from "../../theme/index.js";
 import { getLinkedFields } from "./drafts.js";
 import { MeasurementPickerSheet } from "./MeasurementPickerSheet.js";
 
@@ -67,18 +68,20 @@ export function ShipmentCard({ form, measurementSummary, isCorrection }) {
   return (
     <>
       <RowCard>
-        <FormTextField
-          control={form.control}
-          name="shipmentRef"
-          label="Shipment reference"
-          layout="row"
-          placeholder="Type or scan"
-          autoCapitalize="characters"
-          autoCorrect={false}
-          returnKeyType="done"
-          readOnly={isCorrection}
-          accessory={!isCorrection && scanButton}
-        />
+        <View style={styles.reference}>
+          <FormTextField
+            control={form.control}
+            name="shipmentRef"
+            label="Shipment reference"
+            placeholder="Waybill, order or tracking number"
+            autoCapitalize="characters"
+            autoCorrect={false}
+            returnKeyType="done"
+            readOnly={isCorrection}
+            hint={isCorrection && "A correction keeps the original's reference."}
+            accessory={!isCorrection && scanButton}
+          />
+        </View>
         {branchOptions.length > 1 && (
           <FormPickerField control={form.control} name="branchId" label="Branch" layout="row" options={branchOptions} />
         )}
@@ -102,3 +105,7 @@ export function ShipmentCard({ form, measurementSummary, isCorrection }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  reference: { paddingVertical: spacing.md },
+});
