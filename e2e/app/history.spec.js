@@ -61,7 +61,7 @@ test("acceptance 12: three selected measurements export as 3 rows of 15 columns"
   expect(rows.map((row) => row[header.indexOf("reference")])).toEqual(["PO-4", "PO-2", "PO-1"]);
 });
 
-test("Select all exports every match, including those not yet loaded", async ({ page }) => {
+test("Select all exports every match, loaded or not, except those unticked", async ({ page }) => {
   const matches = Array.from({ length: 120 }, (_, index) => ({ reference: `PO-${index}` }));
   await openHistory(page, [...matches, { reference: "SO-1" }]);
   await searchHistory(page, "po-");
@@ -69,8 +69,10 @@ test("Select all exports every match, including those not yet loaded", async ({ 
   await getButton(page, "Select").click();
   await getButton(page, "Select all").click();
   await expect(getVisibleText(page, "120 selected")).toBeVisible();
+  await page.getByRole("checkbox", { name: "PO-119" }).click();
+  await expect(getVisibleText(page, "119 selected")).toBeVisible();
 
-  expect(await downloadCsvRows(page)).toHaveLength(1 + 120);
+  expect(await downloadCsvRows(page)).toHaveLength(1 + 119);
 });
 
 for (const isOffline of [false, true]) {

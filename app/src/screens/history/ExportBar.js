@@ -12,33 +12,37 @@ import { sizes, spacing, tones } from "../../theme/index.js";
 export function ExportBar({ list, filters, selection }) {
   const { exportMeasurements, exportMatches } = useCsvExport();
   const { runExport, isExporting } = useExportRunner();
-  const { isAllSelected, selectedItems, selectAll, clearSelection } = selection;
-  const { totalCount } = list;
-  const hasUnloadedMatches = isAllSelected && totalCount !== selectedItems.length;
-  const totalText = totalCount === null ? "" : formatNumber(totalCount);
-  const selectedText = hasUnloadedMatches ? totalText || "All" : formatNumber(selectedItems.length);
+  const { isInverted, isSelected, selectAll, clearSelection } = selection;
+  const { items, totalCount } = list;
+  const selectedItems = items.filter(({ id }) => isSelected(id));
+  const unselectedCount = items.length - selectedItems.length;
+  const hasUnloadedMatches = isInverted && totalCount !== items.length;
+  const selectedCount = hasUnloadedMatches ? totalCount && totalCount - unselectedCount : selectedItems.length;
+  const selectAllText = totalCount === null ? "Select all" : `Select all ${formatNumber(totalCount)}`;
 
   function exportSelection() {
-    runExport(() => (hasUnloadedMatches ? exportMatches(filters) : exportMeasurements(selectedItems)));
+    runExport(() => (hasUnloadedMatches ? exportMatches(filters, isSelected) : exportMeasurements(selectedItems)));
   }
 
   return (
     <View style={styles.bar}>
       <Touchable
-        aria-label={isAllSelected ? "Select none" : "Select all"}
-        isDisabled={list.items.length === 0}
-        onPress={isAllSelected ? clearSelection : selectAll}
+        aria-label={isInverted ? "Select none" : "Select all"}
+        isDisabled={items.length === 0}
+        onPress={isInverted ? clearSelection : selectAll}
         style={styles.summary}
       >
-        <AppText variant="strong">{`${selectedText} selected`}</AppText>
+        <AppText variant="strong">
+          {selectedCount === null ? "Counting…" : `${formatNumber(selectedCount)} selected`}
+        </AppText>
         <AppText variant="label" color={tones.primary.solid}>
-          {isAllSelected ? "Select none" : `Select all ${totalText}`}
+          {isInverted ? "Select none" : selectAllText}
         </AppText>
       </Touchable>
       <Button
         title="Export CSV"
         icon="share-outline"
-        isDisabled={selectedItems.length === 0}
+        isDisabled={selectedCount === 0}
         isBusy={isExporting}
         style={styles.button}
         onPress={exportSelection}

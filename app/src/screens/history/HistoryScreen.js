@@ -49,7 +49,7 @@ export function HistoryScreen() {
     [filters, searchText, todayDate],
   );
   const list = useMeasurementList(queryFilters);
-  const selection = useSelection(list.items, queryFilters);
+  const selection = useSelection(queryFilters);
   const activeFilters = listActiveFilters(filters, { branches, members });
   const showsMeasurements = segment === "measurements";
 

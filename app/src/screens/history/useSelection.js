@@ -1,37 +1,33 @@
 import { useCallback, useState } from "react";
 
-const EMPTY_SELECTION = { filters: null, isAllSelected: false, ids: new Set() };
+// `toggledIds` are the selected records, or after "Select all" (`isInverted`) the records that are left out.
+const EMPTY_SELECTION = { filters: null, isInverted: false, toggledIds: new Set() };
 
 function getSelection(state, filters) {
   return state.filters === filters ? state : EMPTY_SELECTION;
 }
 
-/**
- * A selection among `items`, which is emptied when the `filters` object changes. `isAllSelected` means every match,
- * including those on pages that are not loaded.
- */
-export function useSelection(items, filters) {
+/** A selection among the matches of `filters`, loaded or not. It is emptied when that object changes. */
+export function useSelection(filters) {
   const [state, setState] = useState(EMPTY_SELECTION);
-  const { isAllSelected, ids } = getSelection(state, filters);
-  const isSelected = (id) => isAllSelected || ids.has(id);
+  const { isInverted, toggledIds } = getSelection(state, filters);
 
   const toggleItem = useCallback(
     (id) =>
       setState((previousState) => {
         const selection = getSelection(previousState, filters);
-        const nextIds = new Set(selection.isAllSelected ? items.map((item) => item.id) : selection.ids);
+        const nextIds = new Set(selection.toggledIds);
         if (!nextIds.delete(id)) nextIds.add(id);
-        return { filters, isAllSelected: false, ids: nextIds };
+        return { ...selection, filters, toggledIds: nextIds };
       }),
-    [filters, items],
+    [filters],
   );
 
   return {
-    isAllSelected,
-    isSelected,
-    selectedItems: items.filter(({ id }) => isSelected(id)),
+    isInverted,
+    isSelected: (id) => toggledIds.has(id) !== isInverted,
     toggleItem,
-    selectAll: () => setState({ ...EMPTY_SELECTION, filters, isAllSelected: true }),
+    selectAll: () => setState({ ...EMPTY_SELECTION, filters, isInverted: true }),
     clearSelection: () => setState(EMPTY_SELECTION),
   };
 }

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
 
 import { AppText } from "../../components/AppText.js";
 import { RowCard, cardStyle } from "../../components/Card.js";
@@ -17,6 +17,8 @@ import { HomeHeader } from "./HomeHeader.js";
 import { HomeNotices } from "./HomeNotices.js";
 import { TodayCard } from "./TodayCard.js";
 
+// Above this text size, "Inspection" no longer fits half of a small phone.
+const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.15;
 const FIRST_STEPS = [
   { icon: "scan-outline", title: "Measure", subtitle: "Point the phone, or type the size." },
   { icon: "barcode-outline", title: "Label", subtitle: "Add a barcode, weight and photos." },
@@ -50,6 +52,7 @@ function FirstSteps() {
 export function HomeScreen({ navigation }) {
   useInterruptedFormRestore();
   const { canCreate } = useWorkspace();
+  const { fontScale } = useWindowDimensions();
   const summary = useHomeSummary();
   const { recentMeasurements, isLoading } = summary;
   const hasRecords = recentMeasurements.length > 0;
@@ -61,7 +64,7 @@ export function HomeScreen({ navigation }) {
       <HomeHeader />
       <HomeNotices />
       <TodayCard summary={summary} isEmpty={isEmpty} />
-      <View style={styles.shortcuts}>
+      <View style={[styles.shortcuts, fontScale > MAX_SIDE_BY_SIDE_FONT_SCALE && styles.stackedShortcuts]}>
         {canCreate && (
           <Shortcut
             title="New Inspection"
@@ -92,6 +95,7 @@ export function HomeScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   shortcuts: { flexDirection: "row", gap: spacing.md },
+  stackedShortcuts: { flexDirection: "column" },
   shortcut: { flex: 1, flexDirection: "row", alignItems: "center", gap: spacing.sm, padding: spacing.md },
   shortcutTitle: { flex: 1 },
 });

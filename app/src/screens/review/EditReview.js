@@ -40,7 +40,9 @@ function RecordEditor({ record, savedForm }) {
       title={TITLE}
       measurement={record}
       savedForm={savedForm}
-      onFormChange={(form) => saveDraft({ id: record.id, editedRecord: record, form })}
+      onFormChange={(form) =>
+        form ? saveDraft({ id: record.id, editedRecord: record, form }) : discardDraft(record.id)
+      }
       onSave={saveChanges}
       onDiscard={() => discardDraft(record.id)}
     />

@@ -16,8 +16,8 @@ const SEPARATOR_BEFORE_THREE_DIGITS = /\D\d{3}\s*$/;
 
 /** Sets the code together with its symbology, which is null for a typed code. */
 export function setBarcode(form, { barcode, barcodeType }) {
-  form.setValue("barcodeType", barcodeType, { shouldDirty: true });
-  form.setValue("barcode", barcode, { shouldDirty: true, shouldValidate: true });
+  form.setValue("barcodeType", barcodeType);
+  form.setValue("barcode", barcode, { shouldValidate: true });
 }
 
 function ActualWeightField({ control, schema, unit }) {

@@ -97,11 +97,9 @@ function SaveButtons({ isNew, status, error, onSubmit }) {
  * `onSave(values, {shouldContinue})` resolves to the navigation action that leaves the screen.
  */
 export function ReviewForm({ title, isNew = false, measurement, savedForm, onFormChange, onSave, onDiscard }) {
-  const { form, schema, units } = useReviewForm({ measurement, savedForm, onFormChange });
+  const { form, schema, units, hasChanges } = useReviewForm({ measurement, savedForm, onFormChange });
   const { status, error, submitForm } = useSaveAndLeave(form, onSave);
   const [isScannerOpen, setIsScannerOpen] = useState(false);
-  const { isDirty } = form.formState;
-  const hasUnsavedWork = isNew || isDirty || Boolean(savedForm);
 
   function openScanner() {
     Keyboard.dismiss();
@@ -129,7 +127,7 @@ export function ReviewForm({ title, isNew = false, measurement, savedForm, onFor
         onClose={() => setIsScannerOpen(false)}
       />
       <DiscardGuard
-        isActive={hasUnsavedWork && status !== "saved"}
+        isActive={(isNew || hasChanges) && status !== "saved"}
         title={isNew ? "Discard this measurement?" : "Discard your changes?"}
         message={isNew ? "It hasn't been saved." : "The measurement will stay as it was."}
         onDiscard={onDiscard}

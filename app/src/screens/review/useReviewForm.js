@@ -1,6 +1,6 @@
 import { createMeasurementFormSchema, createMeasurementFormValues } from "@cubemark/common/measurementForm";
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useEffect, useEffectEvent, useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useForm } from "react-hook-form";
 import * as z from "zod";
 
@@ -23,7 +23,10 @@ function createFormDefinition(measurement, units) {
   };
 }
 
-/** Returns the form for `measurement`, starting from `savedForm` if given. Each change goes to `onFormChange`. */
+/**
+ * Returns the form for `measurement`, starting from `savedForm` if given. After each change, `onFormChange` receives
+ * a `SavedForm`, or null when the form equals `measurement` again.
+ */
 export function useReviewForm({ measurement, savedForm, onFormChange }) {
   const displayUnits = useUnits();
   // Typed text has a meaning only in the units that were shown, so they stay fixed for the life of the form.
@@ -36,9 +39,24 @@ export function useReviewForm({ measurement, savedForm, onFormChange }) {
     mode: "onTouched",
   });
 
-  const { subscribe } = form;
-  const reportValues = useEffectEvent(({ values }) => onFormChange({ units, values: { ...values } }));
-  useEffect(() => subscribe({ formState: { values: true }, callback: (state) => reportValues(state) }), [subscribe]);
+  const [hasChanges, setHasChanges] = useState(Boolean(savedForm));
+  const lastJsonRef = useRef(JSON.stringify(savedForm?.values ?? defaultValues));
 
-  return { form, schema, units };
+  // The form also notifies without a change, as on blur, which must not bring back a draft that was just removed.
+  const reportChange = useEffectEvent((values) => {
+    const json = JSON.stringify(values);
+    if (json === lastJsonRef.current) return;
+    lastJsonRef.current = json;
+    const isChanged = json !== JSON.stringify(defaultValues);
+    setHasChanges(isChanged);
+    onFormChange(isChanged ? { units, values: { ...values } } : null);
+  });
+
+  const { subscribe } = form;
+  useEffect(
+    () => subscribe({ formState: { values: true }, callback: ({ values }) => reportChange(values) }),
+    [subscribe],
+  );
+
+  return { form, schema, units, hasChanges };
 }

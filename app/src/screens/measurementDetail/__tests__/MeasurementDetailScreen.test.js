@@ -52,6 +52,21 @@ test("offline, it shows the record and says that its history needs a connection"
   expect(screen.getByText("The history needs a connection")).toBeOnTheScreen();
 });
 
+test("a record whose upload failed is sent by Retry", async () => {
+  const measurement = buildMeasurement();
+  async function prepare({ actions, records, workspaceId }) {
+    await actions.createMeasurement(workspaceId, measurement);
+    await records.updateEntry(measurement.id, (entry) => ({ ...entry, error: { code: "upload_failed", status: 500 } }));
+  }
+  const { server } = await renderDetail(measurement, { measurements: [], isOffline: true, prepare });
+  expect(screen.getByText("Upload failed – retry")).toBeOnTheScreen();
+
+  server.isOffline = false;
+  fireEvent.press(screen.getByRole("button", { name: "Retry" }));
+
+  expect(await screen.findByText("Synced")).toBeOnTheScreen();
+});
+
 test("says so when the record was deleted", async () => {
   await renderDetail(buildMeasurement({ deleted: true }));
 

@@ -147,12 +147,15 @@ test("typing over a scanned code drops its symbology and keeps its separators", 
   ]);
 });
 
-test("an untouched edit closes without a question", async () => {
-  await renderEditor();
+test("an edit that was undone closes without a question and leaves no draft", async () => {
+  const { getUserSession } = await renderEditor();
 
+  await typeText("Notes", "Rewrapped");
+  await typeText("Notes", "");
   await pressButton("Back");
 
   expect(screen.getByText("Route: Previous")).toBeOnTheScreen();
+  expect(getUserSession().drafts.state.getState()).toEqual({});
 });
 
 test("a changed edit asks before it closes", async () => {
