@@ -1,11 +1,12 @@
 // A scan measures one object. Both kinds of scan offer:
-//   addView({ camera, overview, supports }) -> { reason, camera }: why the view was not used, and its levelled camera
+//   addView({ camera, overview, supports }) -> { reason, camera, isObjectSeen }: why the view was not used,
+//     its levelled camera if it belongs in the point cloud, and whether an unused view still showed the object
 //   getAnchor() -> a world point on the object
 //   getMeasurement() -> null | { rectangle, heightM, support, sigmaM, reason, pendingReason, isLocked }
 import { createBoxScan } from "./box/boxScan.js";
 import { createBox, getBoxSides, toPoint } from "./geometry/box.js";
 import { getPlaneHeight } from "./geometry/levelPlane.js";
-import { createFootprintTest } from "./geometry/rectangle.js";
+import { createFootprintTest, getHorizontalDistance } from "./geometry/rectangle.js";
 import { pickPixel } from "./picking.js";
 import { collectPointCloud } from "./pointCloud.js";
 import { gradeMeasurement, toUncertaintyCm } from "./quality.js";
@@ -16,18 +17,18 @@ import { sampleOverview } from "./sensing/surfels.js";
 import { computeSideCoverage, createSectorStore } from "./viewpoints.js";
 import { createWalkAroundScan } from "./walkAround/walkAroundScan.js";
 
-const SCAN_FACTORIES = {
-  box: createBoxScan,
-  irregular: (target) => createWalkAroundScan(target, { isPallet: false }),
-  pallet: (target) => createWalkAroundScan(target, { isPallet: true }),
-};
+const SCAN_FACTORIES = { box: createBoxScan, irregular: createWalkAroundScan, pallet: createWalkAroundScan };
 const MIN_DISTANCE_M = 0.2;
 const MAX_DISTANCE_M = 4.5;
 const MIN_OVERVIEW_SURFEL_COUNT = 30;
 const KEYFRAME_SECTOR_COUNT = 12;
 const OBJECT_MARGIN_M = 0.03;
-// After this many unusable frames in a row, the object may have been moved or replaced, so its result is dropped.
-const MAX_UNUSED_FRAME_COUNT = 30;
+// A crosshair that stays this close to an unusable target is still on it.
+const SAME_TARGET_RADIUS_M = 0.15;
+// When the object goes unconfirmed for this many frames in a row, it may have been moved or replaced.
+// Its result first stops being offered for capture, and is then discarded.
+const STALE_FRAME_COUNT = 10;
+const EXPIRED_FRAME_COUNT = 40;
 
 function createEmptyEstimate(reason) {
   return { quality: "poor", reason, box: null, uncertaintyCm: null, sideCoverage: [0, 0, 0, 0] };
@@ -53,23 +54,26 @@ function prepareView(camera, anchor) {
   return { reason: isOnLevelSurface(overview, anchor) ? REASONS.NO_OBJECT : REASONS.NO_SUPPORT };
 }
 
-function buildEstimate(mode, { scan, keyframes }, frameReason) {
+function buildEstimate(mode, { scan, keyframes, unconfirmedFrameCount }, frameReason) {
   const measurement = scan.getMeasurement();
   if (measurement === null) return createEmptyEstimate(frameReason);
   const { rectangle, heightM, support, sigmaM, reason, pendingReason } = measurement;
   const box = createBox(rectangle, getPlaneHeight(support, rectangle.x, rectangle.z), heightM);
   const positions = keyframes.getItems().map((camera) => camera.position);
   const sideCoverage = getBoxSides(box).map((side) => computeSideCoverage(side, positions));
-  if (reason) return { quality: "poor", reason: frameReason ?? reason, box, uncertaintyCm: null, sideCoverage };
+  if (reason || unconfirmedFrameCount >= STALE_FRAME_COUNT) {
+    return { quality: "poor", reason: frameReason ?? reason, box, uncertaintyCm: null, sideCoverage };
+  }
   const uncertaintyCm = toUncertaintyCm(sigmaM);
   const grade = gradeMeasurement({ mode, box, uncertaintyCm, pendingReason });
-  return {
-    quality: grade.quality,
-    reason: grade.reason && (frameReason ?? grade.reason),
-    box,
-    uncertaintyCm,
-    sideCoverage,
-  };
+  const nextAction = grade.quality === "good" ? null : (frameReason ?? grade.reason);
+  return { quality: grade.quality, reason: nextAction, box, uncertaintyCm, sideCoverage };
+}
+
+/** Whether an unlocked `session` is still about the object at `point`. */
+function isAimedAtSession(point, { scan, unconfirmedFrameCount }) {
+  if (!isOnObject(point, scan.getMeasurement())) return false;
+  return unconfirmedFrameCount === 0 || getHorizontalDistance(point, scan.getAnchor()) < SAME_TARGET_RADIUS_M;
 }
 
 /** Creates the stateful engine for `mode`: "box", "irregular" or "pallet". See index.js. */
@@ -83,7 +87,7 @@ export function createDimensioner({ mode }) {
 
   function startSession(target) {
     const keyframes = createSectorStore(target, KEYFRAME_SECTOR_COUNT);
-    session = { scan: SCAN_FACTORIES[mode](target), keyframes, unusedFrameCount: 0 };
+    session = { scan: SCAN_FACTORIES[mode](target, mode), keyframes, unconfirmedFrameCount: 0 };
   }
 
   function reset() {
@@ -107,24 +111,21 @@ export function createDimensioner({ mode }) {
       if (session === null) startSession(selectedTarget);
       return;
     }
-    const measurement = session?.scan.getMeasurement();
-    if (measurement?.isLocked) return;
+    if (session?.scan.getMeasurement()?.isLocked) return;
     const crosshairPoint = pickPixel(camera, { u: (camera.width - 1) / 2, v: (camera.height - 1) / 2 });
-    if (crosshairPoint === null) return;
-    if (!isOnObject(crosshairPoint, measurement) || session.unusedFrameCount > 0) startSession(crosshairPoint);
+    if (crosshairPoint && !(session && isAimedAtSession(crosshairPoint, session))) startSession(crosshairPoint);
   }
 
   function measureFrame(frame) {
+    if (session?.unconfirmedFrameCount >= EXPIRED_FRAME_COUNT) session = null;
     const camera = createCamera(frame);
     if (camera) updateSession(camera);
     if (session === null) return createEmptyEstimate(REASONS.NO_DEPTH);
     const view = camera ? prepareView(camera, session.scan.getAnchor()) : { reason: REASONS.NO_DEPTH };
     const result = view.reason ? view : session.scan.addView(view);
     if (result.camera) session.keyframes.putItem(result.camera.position, result.camera);
-    session.unusedFrameCount = result.reason ? session.unusedFrameCount + 1 : 0;
-    const nextEstimate = buildEstimate(mode, session, result.reason);
-    if (mode === "box" && session.unusedFrameCount >= MAX_UNUSED_FRAME_COUNT) session = null;
-    return nextEstimate;
+    session.unconfirmedFrameCount = result.reason && !result.isObjectSeen ? session.unconfirmedFrameCount + 1 : 0;
+    return buildEstimate(mode, session, result.reason);
   }
 
   function addFrame(frame) {

@@ -1,8 +1,7 @@
 import { getHorizontalDistance, getSideOffset } from "./geometry/rectangle.js";
-import { clampValue } from "./geometry/statistics.js";
 
 // A side is fully covered once the camera has faced it within 45 degrees.
-const FULL_COVERAGE_COSINE = Math.SQRT1_2;
+const FULL_COVERAGE_EXPOSURE = Math.SQRT1_2;
 
 /**
  * Keeps the latest item for each of `sectorCount` directions around `center`, which bounds the memory of a scan.
@@ -21,10 +20,13 @@ export function createSectorStore(center, sectorCount) {
   };
 }
 
+/** The sine of the angle by which `cameraPosition` stands outside the plane of `side`: 1 when it faces the side. */
+export function getExposure(side, cameraPosition) {
+  return getSideOffset(side, cameraPosition) / getHorizontalDistance(side, cameraPosition) || 0;
+}
+
 /** From 0 to 1, how squarely any of `cameraPositions` has faced `side`. */
 export function computeSideCoverage(side, cameraPositions) {
-  const cosines = cameraPositions.map(
-    (position) => getSideOffset(side, position) / getHorizontalDistance(side, position) || 0,
-  );
-  return clampValue(Math.max(0, ...cosines) / FULL_COVERAGE_COSINE, 0, 1);
+  const exposures = cameraPositions.map((position) => getExposure(side, position));
+  return Math.min(1, Math.max(0, ...exposures) / FULL_COVERAGE_EXPOSURE);
 }

@@ -1,8 +1,7 @@
-import { getSideOffset, getSides, getYawDifference } from "../geometry/rectangle.js";
+import { createFootprintTest, getSideOffset, getSides, getYawDifference } from "../geometry/rectangle.js";
 import { REASONS } from "../reasons.js";
 import { alignSides, fuseCuboids } from "./cuboidFusion.js";
 import { observeCuboid } from "./cuboidObservation.js";
-import { countLocatedSides } from "./footprintFit.js";
 
 const MAX_OBSERVATION_COUNT = 20;
 const MIN_GOOD_OBSERVATION_COUNT = 3;
@@ -12,6 +11,9 @@ const MAX_HEIGHT_CHANGE_M = 0.025;
 const MAX_SIDE_SHIFT_M = 0.045;
 const MAX_YAW_CHANGE_RADIANS = 0.15;
 const MAX_CONFLICT_COUNT = 3;
+const SEAM_MEMORY_FRAME_COUNT = 10;
+const SEAM_MARGIN_M = 0.04;
+const MAX_UNLOCATED_SIDE_COUNT = 2;
 
 function isConsistent(observation, { rectangle, heightM }, latestObservation) {
   const knownSides = alignSides(latestObservation, rectangle);
@@ -28,13 +30,16 @@ function isConsistent(observation, { rectangle, heightM }, latestObservation) {
   );
 }
 
-/** Why `observation` must not be fused, or null. */
+/** Why `observation` must not be fused, or null. A cropped box explains any other failure, so it comes first. */
 function getRejectionReason(observation) {
-  const sideReasons = observation.sideFits?.map((sideFit) => sideFit.reason) ?? [];
-  if (observation.reason) return sideReasons.includes(REASONS.CUT_OFF) ? REASONS.CUT_OFF : observation.reason;
-  if (sideReasons.includes(REASONS.NOT_A_BOX))
-    return sideReasons.includes(REASONS.CUT_OFF) ? REASONS.CUT_OFF : REASONS.NOT_A_BOX;
-  return countLocatedSides(observation) >= 2 ? null : sideReasons.find(Boolean);
+  const sideReasons = (observation.sideFits ?? []).map((sideFit) => sideFit.reason).filter(Boolean);
+  const reasons = [
+    sideReasons.includes(REASONS.NOT_A_BOX) && REASONS.NOT_A_BOX,
+    observation.reason,
+    sideReasons.length > MAX_UNLOCATED_SIDE_COUNT && sideReasons[0],
+  ].filter(Boolean);
+  if (reasons.length === 0) return null;
+  return sideReasons.includes(REASONS.CUT_OFF) ? REASONS.CUT_OFF : reasons[0];
 }
 
 /** Box mode: fits a cuboid to each frame and fuses the recent fits. See dimensioner.js for the scan interface. */
@@ -42,33 +47,47 @@ export function createBoxScan(target) {
   let track = { anchor: target, topAreaPx: INITIAL_TOP_AREA_PX };
   let observations = [];
   let conflictCount = 0;
+  let recentSeam = null;
   let measurement = null;
 
-  function addObservation(observation) {
-    const { rectangle, sideFits, heightM, heightSigmaM, support } = observation;
-    observations = [...observations.slice(1 - MAX_OBSERVATION_COUNT), { rectangle, sideFits, heightM, heightSigmaM }];
+  /** A narrow seam shows in only some frames, so it is remembered, and fits that span it are dropped. */
+  function updateSeam(seam) {
+    if (seam) recentSeam = { point: seam, remainingFrameCount: SEAM_MEMORY_FRAME_COUNT };
+    else if (recentSeam && --recentSeam.remainingFrameCount === 0) recentSeam = null;
+    if (observations.some(spansSeam)) observations = [];
+  }
+
+  function spansSeam({ rectangle }) {
+    return Boolean(recentSeam && rectangle) && createFootprintTest(rectangle, -SEAM_MARGIN_M)(recentSeam.point);
+  }
+
+  /** Before any frame is usable, a rejected fit is still shown, as a poor estimate. */
+  function rejectObservation({ rectangle, heightM, support, camera }, reason) {
+    if (observations.length > 0) return { reason };
+    measurement = rectangle ? { rectangle, heightM, support, sigmaM: null, reason } : null;
+    return { reason, camera };
+  }
+
+  function acceptObservation({ camera, support, track: nextTrack, ...observation }) {
+    observations = [...observations.slice(1 - MAX_OBSERVATION_COUNT), observation];
     const fused = fuseCuboids(observations);
     const pendingReason = observations.length < MIN_GOOD_OBSERVATION_COUNT ? REASONS.HOLD_STEADY : null;
     measurement = { ...fused, support, pendingReason, isLocked: !fused.reason && !pendingReason };
-    track = observation.track;
+    track = nextTrack;
     conflictCount = 0;
+    return { reason: null, camera };
   }
 
   function addView(view) {
     const observation = observeCuboid(view, track);
-    const reason = getRejectionReason(observation);
-    if (reason) {
-      if (observations.length > 0) return { reason };
-      const { rectangle, heightM, support, camera } = observation;
-      measurement = rectangle ? { rectangle, heightM, support, sigmaM: null, reason } : null;
-      return { reason, camera };
-    }
+    updateSeam(observation.seam);
+    const reason = getRejectionReason(observation) ?? (spansSeam(observation) ? REASONS.SIDE_HIDDEN : null);
+    if (reason) return rejectObservation(observation, reason);
     if (observations.length > 0 && !isConsistent(observation, measurement, observations[observations.length - 1])) {
       if (++conflictCount < Math.min(MAX_CONFLICT_COUNT, observations.length)) return { reason: REASONS.HOLD_STEADY };
       observations = [];
     }
-    addObservation(observation);
-    return { reason: null, camera: observation.camera };
+    return acceptObservation(observation);
   }
 
   return { addView, getAnchor: () => track.anchor, getMeasurement: () => measurement };

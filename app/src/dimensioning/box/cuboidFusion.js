@@ -73,11 +73,12 @@ export function fuseCuboids(observations) {
   const height = fuseReadings(
     observations.map(({ heightM, heightSigmaM }) => ({ value: heightM, sigmaM: heightSigmaM })),
   );
+  const resolutionSigmaM = computeMedian(observations.map((observation) => observation.resolutionSigmaM));
   const reason = along.reason ?? across.reason ?? null;
   return {
     rectangle: moveSides(reference, [along.offsets[0], across.offsets[0], along.offsets[1], across.offsets[1]]),
     heightM: height.value,
-    sigmaM: reason ? null : Math.max(along.sigmaM, across.sigmaM, height.sigmaM),
+    sigmaM: reason ? null : Math.hypot(Math.max(along.sigmaM, across.sigmaM, height.sigmaM), resolutionSigmaM),
     reason,
   };
 }

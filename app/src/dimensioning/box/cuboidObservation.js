@@ -1,8 +1,10 @@
 import { REASONS } from "../reasons.js";
 import { getPixelSize, levelCamera, toSupportPoint, toWorldPoint } from "../sensing/camera.js";
+import { checkBase } from "./baseCheck.js";
 import { computeOutwardDeviation, estimateBulge } from "./bulge.js";
-import { checkBase, hasOverrunningFace, hasProtrusion } from "./cuboidChecks.js";
 import { countLocatedSides, fitFootprint } from "./footprintFit.js";
+import { findUnresolvedSeam, splitAtSeam } from "./seams.js";
+import { hasOverhang, hasOverrunningFace, hasProtrusion } from "./shapeChecks.js";
 import { findTopFace } from "./topFace.js";
 
 const MIN_HEIGHT_SIGMA_M = 0.0015;
@@ -11,44 +13,61 @@ const HEIGHT_SIGMA_PX = 0.2;
 const FACE_NOISE_RATIO = 1.3;
 // Scatter within the noise is partly real, because no lid is flat and its rim is rounded downwards.
 const TOP_DEVIATION_SHARE = 0.5;
+// A phone's LiDAR turns a top of this area into a dome, with an error of about a pixel that no averaging removes.
+const MIN_RESOLVED_AREA_PX = 200;
+const SAME_LEVEL_M = 0.03;
+
+function measureHeight(camera, top, heights) {
+  const deviationM = computeOutwardDeviation(heights, top.y);
+  const bulgeM = estimateBulge(deviationM, top.noiseM);
+  return {
+    heightM: top.y + TOP_DEVIATION_SHARE * Math.min(deviationM, top.noiseM) + bulgeM,
+    heightSigmaM: Math.hypot(MIN_HEIGHT_SIGMA_M, HEIGHT_SIGMA_PX * getPixelSize(camera, top), bulgeM),
+  };
+}
 
 function fitCuboid(camera, anchor, noiseM, topOptions) {
   const topFace = findTopFace(camera, anchor, topOptions);
-  return topFace && { topFace, ...fitFootprint(camera, topFace, noiseM) };
+  if (topFace === null) return null;
+  const top = { ...topFace.plane, noiseM };
+  const footprint = fitFootprint(camera, top, topFace.rectangle);
+  const cuboid = { ...footprint, ...measureHeight(camera, top, topFace.heights), topFace, center: top };
+  const split = splitAtSeam(camera, cuboid, anchor, noiseM);
+  if (split === null) return cuboid;
+  const { part, seam } = split;
+  return { ...cuboid, ...fitFootprint(camera, top, part), center: { x: part.x, y: top.y, z: part.z }, seam };
 }
 
 /** Crossing holes joins a top that dark patches divide, but can also join a neighbour; then it is fitted without. */
 function fitBestCuboid(camera, anchor, noiseM, expectedAreaPx) {
-  const fit = fitCuboid(camera, anchor, noiseM, { expectedAreaPx, crossesHoles: true });
-  if (fit === null || !fit.topFace.hasCrossedHole || countLocatedSides(fit) === 4) return fit;
-  const strictFit = fitCuboid(camera, anchor, noiseM, { expectedAreaPx, crossesHoles: false });
-  return strictFit && countLocatedSides(strictFit) === 4 ? strictFit : fit;
+  const cuboid = fitCuboid(camera, anchor, noiseM, { expectedAreaPx, crossesHoles: true });
+  if (cuboid === null || !cuboid.topFace.hasCrossedHole || countLocatedSides(cuboid) === 4) return cuboid;
+  const strictCuboid = fitCuboid(camera, anchor, noiseM, { expectedAreaPx, crossesHoles: false });
+  return strictCuboid && countLocatedSides(strictCuboid) === 4 ? strictCuboid : cuboid;
 }
 
-function observeOnSupport({ camera: worldCamera, overview }, support, { anchor, topAreaPx }) {
-  const camera = levelCamera(worldCamera, support);
+function observeOnSupport(view, support, { anchor, topAreaPx }) {
+  const camera = levelCamera(view.camera, support);
   const noiseM = FACE_NOISE_RATIO * support.noiseM;
-  const fit = fitBestCuboid(camera, toSupportPoint(support, anchor), noiseM, topAreaPx);
-  if (fit === null) return { reason: REASONS.TOP_HIDDEN };
-  const { topFace, rectangle, sideFits } = fit;
-  if (!rectangle.halfSizes.every((halfSize) => halfSize > 0)) return { reason: REASONS.TOO_FAR };
-  const { plane, heights, areaPx } = topFace;
-  const deviationM = computeOutwardDeviation(heights, plane.y);
-  const bulgeM = estimateBulge(deviationM, noiseM);
-  const heightM = plane.y + TOP_DEVIATION_SHARE * Math.min(deviationM, noiseM) + bulgeM;
-  const baseReason = checkBase(camera, rectangle, heightM);
-  const isCuboid =
-    !hasProtrusion(overview, support, rectangle, heightM) && !hasOverrunningFace(camera, rectangle, heightM);
+  const cuboid = fitBestCuboid(camera, toSupportPoint(support, anchor), noiseM, topAreaPx);
+  if (cuboid === null) return { reason: REASONS.TOP_HIDDEN };
+  const { topFace, center, ...fit } = cuboid;
+  if (!fit.rectangle.halfSizes.every((halfSize) => halfSize > 0)) return { reason: REASONS.TOO_FAR };
+  const isLowestSupport = view.supports.every(({ y }) => y > support.y - SAME_LEVEL_M);
+  const baseReason = checkBase(camera, fit, support, isLowestSupport);
+  const isOtherShape =
+    hasProtrusion(view.overview, support, fit) ||
+    hasOverhang(camera, fit, topFace.rim) ||
+    hasOverrunningFace(camera, fit);
   return {
-    reason: isCuboid ? baseReason : REASONS.NOT_A_BOX,
+    ...fit,
+    reason: isOtherShape ? REASONS.NOT_A_BOX : baseReason,
+    seam: baseReason === null ? (findUnresolvedSeam(camera, fit, noiseM) ?? fit.seam) : null,
+    resolutionSigmaM: (getPixelSize(camera, center) * MIN_RESOLVED_AREA_PX) / topFace.areaPx,
     isSupported: baseReason === null,
     camera,
     support,
-    rectangle,
-    sideFits,
-    heightM,
-    heightSigmaM: Math.hypot(MIN_HEIGHT_SIGMA_M, HEIGHT_SIGMA_PX * getPixelSize(camera, plane), bulgeM),
-    track: { anchor: toWorldPoint(support, plane), topAreaPx: areaPx },
+    track: { anchor: toWorldPoint(support, center), topAreaPx: topFace.areaPx },
   };
 }
 

@@ -1,238 +1,115 @@
-// An edge probe walks outwards across one edge of the top face, in the plane of that face and one pixel per step.
-// It compares the measured depth with the plane's own depth, and locates the edge to a fraction of a pixel.
+// Probes lay profiles (edgeProfile.js) across the edges of a box, and turn what they find into floor-plan points.
+// `top` is the level plane of the top face, with the sensor's `noiseM`.
 import { getPlaneHeight } from "../geometry/levelPlane.js";
 import { getSideOffset, getSidePoint, getSidePosition } from "../geometry/rectangle.js";
-import { computeMean, fitLine } from "../geometry/statistics.js";
-import { getCameraDistance, hasLowConfidence, interpolateDepth, isInImage, projectPoint } from "../sensing/camera.js";
+import { getCameraDistance, getPixelSize, projectPoint } from "../sensing/camera.js";
+import { UNKNOWN_EDGE, createProfile, locateEdge, measureCreaseSmear } from "./edgeProfile.js";
 
-export const EDGE_KINDS = Object.freeze({
-  /** The surface drops away. */
-  STEP: "step",
-  /** The face ends at, or just before, a wall or a taller neighbour. */
-  WALL: "wall",
-  /** Readings stop, as in the shadow that a structured-light sensor leaves behind an edge. */
-  HOLE: "hole",
-  CROPPED: "cropped",
-  /** The face goes on beyond the probe's range. */
-  CONTINUES: "continues",
-  /** The edge is occluded or unreliable here. */
-  UNKNOWN: "unknown",
-});
+/** Distance from an edge beyond which smear is negligible. */
+export const SMEAR_RADIUS_PX = 3.5;
 
-const UNKNOWN_EDGE = { kind: EDGE_KINDS.UNKNOWN };
-const FIRST_STEP = -7;
-const FIRST_READABLE_STEP = -14;
-const LAST_DEPARTURE_STEP = 14;
-// Smear reaches about four pixels to either side of an edge, so the background is read beyond that.
-const BACKGROUND_OFFSET_STEPS = 6;
-const BACKGROUND_STEP_COUNT = 4;
-const FOREGROUND_OFFSET_STEPS = 4;
-const FOREGROUND_STEP_COUNT = 3;
 const MIN_DEPARTURE_M = 0.008;
 const DEPARTURE_PER_DEPTH = 0.007;
-// At a grazing angle, this error in the plane's height becomes a much larger one in depth.
-const HEIGHT_ERROR_PX = 0.7;
-const MIN_HEIGHT_ERROR_M = 0.004;
-// Across a step this high, low confidence is normal and the readings still tell foreground from background.
-const SHARP_STEP_M = 0.3;
-// Smear makes the residual depart this many steps before the edge.
-const DEPARTURE_LEAD_STEPS = 2;
+// At a grazing angle, this error in a plane's position becomes a much larger one in depth.
+const PLANE_ERROR_PX = 0.7;
+const MIN_PLANE_ERROR_M = 0.004;
 // Farther down a face than this share of its half length, an oblique ray would leave through the face's end.
 const MAX_FACE_DROP_SHARE = 0.8;
-const MAX_WALL_GAP_STEPS = 8;
-const MAX_WALL_OVERLAP_STEPS = 3;
-// An edge lies somewhere within the first pixels of a hole; the rest of the hole is shadow on the background.
-const MAX_HOLE_CREDIT_STEPS = 2;
+const DERIVATIVE_STEP_M = 0.001;
+const PROBED_LENGTH_SHARE = 0.92;
+const MIN_PROBED_LENGTH_SHARE = 0.4;
 
-/** Returns readSample(step), which lazily gives { residual, planeDepth, isOnPlane, isConfident }, or null outside the image. */
-function createProfile(camera, getStepPoint, toleranceM) {
-  const samples = [];
-  return function readSample(step) {
-    const index = step - FIRST_READABLE_STEP;
-    if (samples[index] !== undefined) return samples[index];
-    const pixel = projectPoint(camera, getStepPoint(step));
-    let sample = null;
-    if (isInImage(camera, pixel)) {
-      const residual = (interpolateDepth(camera, pixel) || NaN) - pixel.depth;
-      sample = {
-        residual,
-        planeDepth: pixel.depth,
-        isOnPlane: residual < toleranceM && -residual < toleranceM,
-        isConfident: !hasLowConfidence(camera, pixel),
-      };
-    }
-    samples[index] = sample;
-    return sample;
-  };
+/** The image distance in pixels of `point` from the line through `lineStart` and `lineEnd`. */
+function getPixelDistance(camera, lineStart, lineEnd, point) {
+  const start = projectPoint(camera, lineStart);
+  const end = projectPoint(camera, lineEnd);
+  const pixel = projectPoint(camera, point);
+  const crossProduct = (end.u - start.u) * (pixel.v - start.v) - (end.v - start.v) * (pixel.u - start.u);
+  return Math.abs(crossProduct) / Math.hypot(end.u - start.u, end.v - start.v) || 0;
 }
 
-/** Returns { kind }, or the last step on the plane and the first with a reading that leaves it for good. */
-function findDeparture(readSample) {
-  let lastOnPlane = -2;
-  while (readSample(lastOnPlane) !== null && !readSample(lastOnPlane).isOnPlane) {
-    if (--lastOnPlane < FIRST_STEP) return UNKNOWN_EDGE;
-  }
-  for (let step = lastOnPlane; step <= LAST_DEPARTURE_STEP; step++) {
-    const sample = readSample(step);
-    if (sample === null) return { kind: EDGE_KINDS.CROPPED };
-    if (sample.isOnPlane) lastOnPlane = step;
-    else if (hasReading(sample) && !readSample(step + 1)?.isOnPlane) return { lastOnPlane, departure: step };
-  }
-  if (lastOnPlane === LAST_DEPARTURE_STEP) return { kind: EDGE_KINDS.CONTINUES };
-  return { lastOnPlane, departure: Infinity };
+function getDistanceFromTopEdge(camera, side, heightM, point) {
+  const edgeStart = getSidePoint(side, 0, 0, heightM);
+  return getPixelDistance(camera, edgeStart, getSidePoint(side, DERIVATIVE_STEP_M, 0, heightM), point);
 }
 
-function readRange(readSample, firstStep, count) {
-  const samples = [];
-  for (let step = firstStep; step < firstStep + count; step++) samples.push(readSample(step));
-  return samples;
+export function isFaceVisible(camera, side) {
+  return getSideOffset(side, camera.position) > 0;
 }
 
-function hasReading(sample) {
-  return sample !== null && !Number.isNaN(sample.residual);
+/** The height in pixels of the face of `side`, across its top edge; 0 when it faces away. */
+export function getFaceHeightPx(camera, side, heightM) {
+  return isFaceVisible(camera, side) ? getDistanceFromTopEdge(camera, side, heightM, getSidePoint(side, 0, 0, 0)) : 0;
 }
 
-/** The residual as a share of the measured depth, which varies linearly along the probe on any plane. */
-function getRelativeResidual({ residual, planeDepth }) {
-  return residual / (planeDepth + residual);
+/** The distance along the normal of `side` that moves its top edge by one pixel in the image. */
+export function getTopEdgeStep(camera, side, heightM) {
+  const outside = getSidePoint(side, 0, DERIVATIVE_STEP_M, heightM);
+  return DERIVATIVE_STEP_M / getDistanceFromTopEdge(camera, side, heightM, outside);
 }
 
-/** Symmetric smear leaves the half-height crossing of a step in place, whatever its width. */
-function locateStep(readSample, departure, lastStep, levelM) {
-  for (let step = departure; step <= lastStep; step++) {
-    const { residual, planeDepth } = readSample(step);
-    if (residual < levelM) continue;
-    const previous = readSample(step - 1).residual;
-    const position = step - Math.min(1, (residual - levelM) / (residual - previous));
-    return { kind: EDGE_KINDS.STEP, position, depthRatio: 1 + levelM / planeDepth };
-  }
-  return UNKNOWN_EDGE;
+/** The distance along the normal of `side` that moves its upright edge at `along` by one pixel in the image. */
+export function getCornerStep(camera, side, along, heightM) {
+  const middle = getSidePoint(side, along, 0, heightM / 2);
+  const outside = getSidePoint(side, along, DERIVATIVE_STEP_M, middle.y);
+  return DERIVATIVE_STEP_M / getPixelDistance(camera, middle, { ...middle, y: heightM }, outside);
 }
 
-function fitBackground(readSample, departure) {
-  const firstStep = departure + BACKGROUND_OFFSET_STEPS;
-  const samples = readRange(readSample, firstStep, BACKGROUND_STEP_COUNT);
-  return samples.every(hasReading) ? fitLine(samples.map(getRelativeResidual), firstStep) : null;
+/** `count` positions along `side` that keep clear of its rounded corners. */
+export function getProbePositions(camera, side, count) {
+  const cornerM = SMEAR_RADIUS_PX * getPixelSize(camera, getSidePoint(side, 0, 0, 0));
+  const reachM = Math.max(MIN_PROBED_LENGTH_SHARE * side.halfLength, PROBED_LENGTH_SHARE * side.halfLength - cornerM);
+  const positions = [];
+  for (let index = 0; index < count; index++) positions.push(reachM * ((2 * index) / (count - 1) - 1));
+  return positions;
+}
+
+/** A profile through `getStepPoint(step)`, in a plane that passes `clearanceM` from the camera. */
+function createPlaneProfile(camera, getStepPoint, clearanceM, noiseM) {
+  const distanceM = getCameraDistance(camera, getStepPoint(0));
+  const planeErrorM = Math.max(MIN_PLANE_ERROR_M, noiseM, (PLANE_ERROR_PX * distanceM) / camera.fx);
+  const toleranceM = Math.max(MIN_DEPARTURE_M, DEPARTURE_PER_DEPTH * distanceM, (planeErrorM * distanceM) / clearanceM);
+  return createProfile(camera, getStepPoint, toleranceM);
+}
+
+function createTopProfile(camera, top, { side, along, stepM }) {
+  const start = getSidePoint(side, along, 0, 0);
+  const startY = getPlaneHeight(top, start.x, start.z);
+  const stepX = stepM * side.normalX;
+  const stepZ = stepM * side.normalZ;
+  const stepY = top.slopeX * stepX + top.slopeZ * stepZ;
+  const getStepPoint = (step) => ({ x: start.x + step * stepX, y: startY + step * stepY, z: start.z + step * stepZ });
+  return createPlaneProfile(camera, getStepPoint, camera.position.y - startY, top.noiseM);
 }
 
 /**
- * Locates the crease where the top's plane meets the plane `line`. A gap before the crease adds a triangular bump to
- * the residual, which smear flattens but does not remove, so the area under the residual gives `squaredGap`.
- * Smear of variance s lowers that figure by s: a crease with no gap gives -s.
+ * Probes the top edge of `probe.side`, at `probe.along` from its midpoint and in steps of `probe.stepM`. Returns the
+ * result of locateEdge, with { x, z } when it has a position. A WALL edge lies on the wall itself.
  */
-function locateCrease(readSample, departure, line) {
-  const lastCleanStep = Math.min(departure, Math.round(-line.intercept / line.slope) - 2) - FOREGROUND_OFFSET_STEPS;
-  const firstStep = lastCleanStep - FOREGROUND_STEP_COUNT + 1;
-  const endStep = departure + BACKGROUND_OFFSET_STEPS;
-  if (!(firstStep >= FIRST_READABLE_STEP)) return UNKNOWN_EDGE;
-  const samples = readRange(readSample, firstStep, endStep - firstStep);
-  if (!samples.every((sample) => hasReading(sample) && sample.isConfident)) return UNKNOWN_EDGE;
-  const residuals = samples.map(getRelativeResidual);
-  const baseline = computeMean(residuals.slice(0, FOREGROUND_STEP_COUNT));
-  const position = (baseline - line.intercept) / line.slope;
-  const area = (computeMean(residuals) - baseline) * residuals.length;
-  const squaredGap = (endStep - 0.5 - position) ** 2 - (2 * area) / line.slope;
-  return { kind: EDGE_KINDS.WALL, position, squaredGap, depthRatio: 1 };
-}
-
-function locateHoleEdge(readSample, lastOnPlane, departure) {
-  const isOccluded = departure !== Infinity && readSample(departure).residual < 0;
-  if (isOccluded || !readSample(lastOnPlane).isConfident) return UNKNOWN_EDGE;
-  const holeSteps = departure - lastOnPlane - 1;
-  const kind = holeSteps <= MAX_HOLE_CREDIT_STEPS ? EDGE_KINDS.STEP : EDGE_KINDS.HOLE;
-  return {
-    kind,
-    position: lastOnPlane + 0.5 + Math.min(holeSteps, MAX_HOLE_CREDIT_STEPS) / 2,
-    depthRatio: 1,
-    bordersHole: true,
-  };
-}
-
-function isWallAhead(line, departure) {
-  const gapSteps = -line.intercept / line.slope - departure;
-  return line.slope < 0 && gapSteps > -MAX_WALL_OVERLAP_STEPS && gapSteps < MAX_WALL_GAP_STEPS;
-}
-
-/** The height of a step where it starts: from the background's slope when that is plausible, else its peak. */
-function getStepHeight(line, departure, planeDepth, peakM) {
-  const relativeResidual = line ? line.intercept + line.slope * (departure + DEPARTURE_LEAD_STEPS) : 0;
-  const heightM = (planeDepth * relativeResidual) / (1 - relativeResidual);
-  return Math.abs(heightM - peakM) < peakM / 2 ? heightM : peakM;
-}
-
-/** `maxFaceDropM` limits how far down a visible face the edge is taken, and is null for a hidden face. */
-function locateEdge(readSample, maxFaceDropM) {
-  const { kind, lastOnPlane, departure } = findDeparture(readSample);
-  if (kind) return { kind };
-  if (departure > lastOnPlane + 1) return locateHoleEdge(readSample, lastOnPlane, departure);
-
-  const maxCount = BACKGROUND_OFFSET_STEPS + BACKGROUND_STEP_COUNT;
-  let count = 0;
-  let peakM = 0;
-  let isConfident = true;
-  for (; count < maxCount && hasReading(readSample(departure + count)); count++) {
-    const sample = readSample(departure + count);
-    if (sample.residual > peakM) peakM = sample.residual;
-    if (!sample.isConfident) isConfident = false;
-  }
-  if (peakM < SHARP_STEP_M && !isConfident) return UNKNOWN_EDGE;
-  const line = maxFaceDropM === null && count === maxCount ? fitBackground(readSample, departure) : null;
-  if (line && isWallAhead(line, departure)) return locateCrease(readSample, departure, line);
-  const { residual, planeDepth } = readSample(departure);
-  if (residual < 0) return UNKNOWN_EDGE;
-  const levelM = Math.min(getStepHeight(line, departure, planeDepth, peakM) / 2, maxFaceDropM ?? Infinity);
-  return locateStep(readSample, departure, departure + count - 1, levelM);
-}
-
-/** The distance along the normal of `side` that moves its edge at height `y` by one pixel in the image. */
-export function getEdgePixelSize(camera, side, y) {
-  const deltaM = 0.001;
-  const center = projectPoint(camera, getSidePoint(side, 0, 0, y));
-  const along = projectPoint(camera, getSidePoint(side, deltaM, 0, y));
-  const outside = projectPoint(camera, getSidePoint(side, 0, deltaM, y));
-  const [edgeU, edgeV] = [along.u - center.u, along.v - center.v];
-  const shiftPx = Math.abs(edgeU * (outside.v - center.v) - edgeV * (outside.u - center.u)) / Math.hypot(edgeU, edgeV);
-  return deltaM / shiftPx;
-}
-
-function createProbe(camera, topPlane, side, along, stepM) {
-  const getStepPoint = (step) => {
-    const point = getSidePoint(side, along, step * stepM, 0);
-    point.y = getPlaneHeight(topPlane, point.x, point.z);
-    return point;
-  };
-  const start = getStepPoint(0);
-  const distanceM = getCameraDistance(camera, start);
-  const heightErrorM = Math.max(MIN_HEIGHT_ERROR_M, topPlane.noiseM, (HEIGHT_ERROR_PX * distanceM) / camera.fx);
-  const grazingErrorM = (heightErrorM * distanceM) / (camera.position.y - start.y);
-  const toleranceM = Math.max(MIN_DEPARTURE_M, DEPARTURE_PER_DEPTH * distanceM, grazingErrorM);
-  return { getStepPoint, readSample: createProfile(camera, getStepPoint, toleranceM) };
-}
-
-/**
- * Probes the top edge of `side` at `along` metres from its midpoint, in steps of `stepM`.
- * Returns { kind }, and for a located edge also { x, z }. A WALL edge lies on the wall, and has a `squaredGap`
- * in squared pixels.
- */
-export function probeEdge(camera, topPlane, side, along, stepM) {
-  const { getStepPoint, readSample } = createProbe(camera, topPlane, side, along, stepM);
-  const isFaceVisible = getSideOffset(side, camera.position) > 0;
-  const maxFaceDropM = isFaceVisible ? MAX_FACE_DROP_SHARE * side.halfLength : null;
-  const { kind, position, depthRatio, squaredGap, bordersHole } = locateEdge(readSample, maxFaceDropM);
-  if (position === undefined) return { kind };
+export function probeTopEdge(camera, top, probe) {
+  const { side, along, stepM } = probe;
+  const isVisible = isFaceVisible(camera, side);
+  const maxFaceDropM = isVisible ? MAX_FACE_DROP_SHARE * side.halfLength : null;
+  const edge = locateEdge(createTopProfile(camera, top, probe), maxFaceDropM);
+  if (edge.position === undefined) return edge;
   // Part of the way down the step, the ray meets a visible face itself; otherwise it grazes the top edge.
-  const ratio = isFaceVisible ? depthRatio : 1;
-  const edge = getStepPoint(position);
+  const ratio = isVisible ? edge.depthRatio : 1;
+  const point = getSidePoint(side, along, edge.position * stepM, 0);
   const { x, z } = camera.position;
-  const point = { kind, x: x + ratio * (edge.x - x), z: z + ratio * (edge.z - z), squaredGap, bordersHole };
-  return Math.abs(getSidePosition(side, point)) <= side.halfLength ? point : UNKNOWN_EDGE;
+  edge.x = x + ratio * (point.x - x);
+  edge.z = z + ratio * (point.z - z);
+  return Math.abs(getSidePosition(side, edge)) <= side.halfLength ? edge : UNKNOWN_EDGE;
 }
 
-/** The variance of the sensor's smear in squared pixels, from the top edge of the visible face `side`; or null. */
-export function probeSmear(camera, topPlane, side, along, stepM) {
-  const { readSample } = createProbe(camera, topPlane, side, along, stepM);
-  const { departure } = findDeparture(readSample);
-  const line = Number.isFinite(departure) ? fitBackground(readSample, departure) : null;
-  const { squaredGap } = line?.slope > 0 ? locateCrease(readSample, departure, line) : UNKNOWN_EDGE;
-  return squaredGap === undefined ? null : -squaredGap;
+/** Probes the upright edge where the visible face `faceSide` ends at the hidden `side`, at height `y`. */
+export function probeCorner(camera, top, { side, faceSide, along, y, stepM }) {
+  const getStepPoint = (step) => getSidePoint(side, along, step * stepM, y);
+  const clearanceM = getSideOffset(faceSide, camera.position);
+  const edge = locateEdge(createPlaneProfile(camera, getStepPoint, clearanceM, 2 * top.noiseM), null);
+  return edge.position === undefined ? edge : { ...edge, ...getStepPoint(edge.position) };
+}
+
+/** The variance of the sensor's smear in squared pixels, on the top edge of a visible face; or null. */
+export function probeSmear(camera, top, probe) {
+  return measureCreaseSmear(createTopProfile(camera, top, probe));
 }

@@ -2,13 +2,15 @@ import { getSideOffset, getSidePosition, getSides, moveSides } from "../geometry
 import { computeMean, computeMedian } from "../geometry/statistics.js";
 import { REASONS } from "../reasons.js";
 import { computeOutwardDeviation, estimateBulge } from "./bulge.js";
-import { collectEdgeEvidence, collectFaceEvidence } from "./sideEvidence.js";
+import { collectCornerEvidence, collectFaceEvidence, collectTopEdgeEvidence } from "./sideEvidence.js";
 
 const COARSE_PROBE_COUNT = 7;
 const FINE_PROBE_COUNT = 13;
 const MIN_STRAIGHT_SHARE = 0.7;
 const MAX_PASS_COUNT = 3;
 const SETTLED_SHIFT_M = 0.01;
+// Errors along one side are correlated, so this share of its scatter does not average out.
+const CORRELATED_SCATTER_SHARE = 0.5;
 
 function toSideCoordinates(side, point) {
   return { along: getSidePosition(side, point), offset: getSideOffset(side, point) };
@@ -36,7 +38,8 @@ function checkStraightness(side, evidence) {
 
 /** The rotation that best aligns all four sides with their points, by weighted least squares. */
 function computeYawCorrection(sides, evidences) {
-  let [covariance, variance] = [0, 0];
+  let covariance = 0;
+  let variance = 0;
   evidences.forEach(({ points, sigmaM }, sideIndex) => {
     if (!points) return;
     const samples = points.map((point) => toSideCoordinates(sides[sideIndex], point));
@@ -47,51 +50,58 @@ function computeYawCorrection(sides, evidences) {
   return variance > 0 ? Math.atan(covariance / variance) : 0;
 }
 
+/** A face if it is in view. Otherwise the top edge, refined by an upright edge that agrees with it. */
+function collectBestEvidence(context, side) {
+  const faceEvidence = collectFaceEvidence(context, side, FINE_PROBE_COUNT);
+  if (faceEvidence) return checkStraightness(side, faceEvidence);
+  const topEvidence = checkStraightness(side, collectTopEdgeEvidence(context, side, FINE_PROBE_COUNT));
+  const cornerEvidence = topEvidence.reason ? null : collectCornerEvidence(context, side);
+  if (cornerEvidence === null || cornerEvidence.sigmaM >= topEvidence.sigmaM) return topEvidence;
+  const getMedianOffset = ({ points }) => computeMedian(points.map((point) => getSideOffset(side, point)));
+  const straightEvidence = checkStraightness(side, cornerEvidence);
+  const isAgreeing =
+    Math.abs(getMedianOffset(cornerEvidence) - getMedianOffset(topEvidence)) < 2 * topEvidence.toleranceM;
+  return isAgreeing && !straightEvidence.reason ? straightEvidence : topEvidence;
+}
+
+function collectCoarseEvidence(context, side) {
+  return checkStraightness(side, collectTopEdgeEvidence(context, side, COARSE_PROBE_COUNT));
+}
+
+function fitSide(side, { points, sigmaM, quantizationM, isRagged, reason }, noiseM) {
+  if (reason) return { reason, offsetM: 0, bulgeM: 0 };
+  const offsets = points.map((point) => getSideOffset(side, point));
+  const offsetM = computeMean(offsets);
+  const deviationM = computeOutwardDeviation(offsets, offsetM);
+  // Missing readings only ever shorten an edge, so a ragged one is taken near its outer points.
+  const bulgeM = Math.max(estimateBulge(deviationM, Math.hypot(noiseM, quantizationM)), isRagged ? deviationM : 0);
+  return { offsetM, bulgeM, sigmaM: Math.hypot(sigmaM, CORRELATED_SCATTER_SHARE * deviationM) };
+}
+
 /** One pass: gathers evidence around `rectangle`, then turns it and moves each located side onto its points. */
-function refineRectangle(rectangle, noiseM, collectEvidence) {
+function refineRectangle(camera, top, rectangle, collectEvidence) {
   const sides = getSides(rectangle);
-  const evidences = sides.map((side) => checkStraightness(side, collectEvidence({ side, sides })));
+  const evidences = sides.map((side) => collectEvidence({ camera, top, sides }, side));
   const yawCorrection = computeYawCorrection(sides, evidences);
   const turned = { ...rectangle, yaw: rectangle.yaw + yawCorrection };
-  const sideFits = getSides(turned).map((side, sideIndex) => {
-    const { points, sigmaM, quantizationM, isRagged, reason } = evidences[sideIndex];
-    if (reason) return { reason, offsetM: 0, bulgeM: 0 };
-    const offsets = points.map((point) => getSideOffset(side, point));
-    const offsetM = computeMean(offsets);
-    const variance = computeMean(offsets.map((offset) => (offset - offsetM) ** 2));
-    const deviationM = computeOutwardDeviation(offsets, offsetM);
-    // Missing readings only ever shorten an edge, so a ragged one is taken near its outer points.
-    const bulgeM = Math.max(estimateBulge(deviationM, Math.hypot(noiseM, quantizationM)), isRagged ? deviationM : 0);
-    // Errors along one side are correlated, so its scatter averages out only in part.
-    return { offsetM, bulgeM, sigmaM: Math.sqrt(sigmaM ** 2 + variance / 4) };
-  });
+  const sideFits = getSides(turned).map((side, sideIndex) => fitSide(side, evidences[sideIndex], top.noiseM));
   const offsets = sideFits.map(({ offsetM }) => offsetM);
   const shiftM = Math.max(...offsets.map(Math.abs), Math.abs(yawCorrection) * Math.max(...rectangle.halfSizes));
   return { rectangle: moveSides(turned, offsets), sideFits, shiftM };
 }
 
 /**
- * Refines the rough rectangle of `topFace`. Visible faces are fitted as planes, and hidden ones from the top's edges.
+ * Refines the `roughRectangle` of the face `top`. Visible faces are fitted as planes, and hidden ones from edges.
  * Returns { rectangle, sideFits }, with { sigmaM } for each located side and { reason } for the others.
  */
-export function fitFootprint(camera, topFace, noiseM) {
-  const plane = { ...topFace.plane, noiseM };
-  const collectCoarseEvidence = (sideContext) => collectEdgeEvidence(camera, plane, sideContext, COARSE_PROBE_COUNT);
-  const collectFineEvidence = (sideContext) =>
-    collectFaceEvidence(camera, sideContext.side, plane.y, FINE_PROBE_COUNT) ??
-    collectEdgeEvidence(camera, plane, sideContext, FINE_PROBE_COUNT);
-  let fit = refineRectangle(topFace.rectangle, noiseM, collectCoarseEvidence);
+export function fitFootprint(camera, top, roughRectangle) {
+  let fit = refineRectangle(camera, top, roughRectangle, collectCoarseEvidence);
   for (let pass = 0; pass < MAX_PASS_COUNT; pass++) {
-    fit = refineRectangle(fit.rectangle, noiseM, collectFineEvidence);
+    fit = refineRectangle(camera, top, fit.rectangle, collectBestEvidence);
     if (fit.shiftM < SETTLED_SHIFT_M) break;
   }
-  return {
-    rectangle: moveSides(
-      fit.rectangle,
-      fit.sideFits.map(({ bulgeM }) => bulgeM),
-    ),
-    sideFits: fit.sideFits,
-  };
+  const bulges = fit.sideFits.map(({ bulgeM }) => bulgeM);
+  return { rectangle: moveSides(fit.rectangle, bulges), sideFits: fit.sideFits };
 }
 
 export function countLocatedSides({ sideFits }) {

@@ -18,7 +18,7 @@ const PLANE_TOLERANCE_M = 0.008;
 const SAMPLE_COUNT = 450;
 const MIN_SAMPLE_COUNT = 8;
 const MAX_HOLE_PX = 24;
-// A rise within a hole means that the region would cross something other than the same face.
+// A larger change in height between two neighbouring samples is the start of another surface.
 const MAX_STEP_RISE_M = 0.012;
 
 /** Climbs the image from `anchor` to the first level surfel above it, `offsetPx` to one side. */
@@ -58,7 +58,8 @@ function fitTopPlane(surfels) {
 /**
  * Finds the level face at or directly above `anchor`, in support coordinates.
  * `expectedAreaPx`, from the previous frame, sets the sampling density.
- * Returns null, or { plane, heights, rectangle, areaPx }; `rectangle` falls a few pixels short of the true edges.
+ * Returns null, or { plane, heights, rim, hasCrossedHole, rectangle, areaPx }. The `rim` surfels, and so the
+ * `rectangle`, fall a few pixels short of the true edges.
  */
 export function findTopFace(camera, anchor, { expectedAreaPx, crossesHoles }) {
   const readSurfel = createSurfelReader(camera, chooseNormalRadius(getPixelSize(camera, anchor)));
@@ -75,12 +76,14 @@ export function findTopFace(camera, anchor, { expectedAreaPx, crossesHoles }) {
   });
   if (surfels.length < MIN_SAMPLE_COUNT)
     return stride > 1 ? findTopFace(camera, anchor, { expectedAreaPx: 0, crossesHoles }) : null;
+  const rim = boundary.map(({ surfel }) => surfel);
   const { plane, heights } = fitTopPlane(surfels);
   return {
     plane,
     heights,
+    rim,
     hasCrossedHole,
-    rectangle: computeMinimumRectangle(boundary.map(({ surfel }) => surfel)),
+    rectangle: computeMinimumRectangle(rim),
     areaPx: surfels.length * stride * stride,
   };
 }

@@ -35,6 +35,10 @@ export function getSidePosition(side, point) {
   return (point.x - side.x) * side.tangentX + (point.z - side.z) * side.tangentZ;
 }
 
+export function isAdjacentSide(a, b) {
+  return Math.abs(a.normalX * b.normalX + a.normalZ * b.normalZ) < Math.SQRT1_2;
+}
+
 /** The point at height `y` that lies `along` the side from its midpoint and `offset` outside it. */
 export function getSidePoint(side, along, offset, y) {
   return {

@@ -17,10 +17,14 @@ export function chooseStride(areaPx, sampleCount) {
 /**
  * Grows a region over the pixel lattice of spacing `stride` that passes through `seed`. Only visited pixels are read.
  * `isMember(surfel)` tests a surfel, and `isConnected(from, to)` a step between two members. Growth crosses up to
- * `maxHolePx` of unreadable pixels. Returns { surfels, boundary, touchesBorder, hasCrossedHole, growFrom(seed) }, where each entry
+ * `maxHolePx` of unreadable pixels, and stops near `maxCount` surfels. Returns { surfels, boundary, touchesBorder, hasCrossedHole, growFrom(seed) }, where each entry
  * of `boundary` is { surfel, stepU, stepV }: a member and the direction of a neighbour that is not one.
  */
-export function growRegion(camera, seed, { stride, readSurfel, isMember, isConnected, maxHolePx }) {
+export function growRegion(
+  camera,
+  seed,
+  { stride, readSurfel, isMember, isConnected, maxHolePx, maxCount = Infinity },
+) {
   const { width, height, depthMm, confidence } = camera;
   const states = new Uint8Array(width * height);
   const surfels = [];
@@ -78,7 +82,7 @@ export function growRegion(camera, seed, { stride, readSurfel, isMember, isConne
     const start = states[latticeV * width + latticeU] === 0 ? readSurfel(latticeU, latticeV) : null;
     if (start === null || !isMember(start)) return;
     states[latticeV * width + latticeU] = MEMBER;
-    for (let next = surfels.push(start) - 1; next < surfels.length; next++) {
+    for (let next = surfels.push(start) - 1; next < surfels.length && next < maxCount; next++) {
       const surfel = surfels[next];
       for (let direction = 0; direction < 4; direction++) {
         const stepU = COLUMN_STEPS[direction];

@@ -1,8 +1,9 @@
 import { getSides, moveSides } from "../geometry/rectangle.js";
-import { readSideExtent, readTopExtent } from "./extentReadings.js";
+import { hasUnresolvedPart, readSideExtent, readTopExtent } from "./extentReadings.js";
 import { findBoundingRectangle } from "./yawSearch.js";
 
 const AGREEMENT_SIGMAS = 1.75;
+const MAX_HULL_EXCESS_PX = 7;
 // The share of one view's error that repeats in every view, and that averaging therefore cannot remove.
 const SYSTEMATIC_SHARE = 0.75;
 
@@ -34,9 +35,15 @@ export function fuseExtents(outlines, hasTips) {
   const top = fuseExtent(outlines.map((outline) => readTopExtent(outline, rough)));
   const getAxisSigma = (axis) => Math.hypot(extents[axis].sigmaM, extents[axis + 2].sigmaM);
   const offsets = extents.map((extent, index) => Math.max(extent?.value ?? 0, -rough.halfSizes[index % 2] / 2));
+  const rectangle = moveSides(rough, offsets);
+  // Surface points well outside the fused box mean that some view took in a neighbour.
+  const maxExcessM = MAX_HULL_EXCESS_PX * Math.max(...outlines.map(({ pixelSizeM }) => pixelSizeM));
+  const isBounded =
+    extents.every((extent) => extent !== null && extent.value > -maxExcessM) &&
+    !getSides(rectangle).some((side) => hasUnresolvedPart(outlines, side));
   return {
-    rectangle: moveSides(rough, offsets),
+    rectangle,
     heightM: top.value,
-    sigmaM: extents.includes(null) ? null : Math.max(getAxisSigma(0), getAxisSigma(1), top.sigmaM),
+    sigmaM: isBounded ? Math.max(getAxisSigma(0), getAxisSigma(1), top.sigmaM) : null,
   };
 }

@@ -1,7 +1,7 @@
 // A reading is one view's measure of how far the object extends in one direction: { value, sigmaM }.
-// A view's `exposure` of a side is the sine of the angle by which the camera stands outside that side's plane.
 import { getHorizontalDistance, getSideOffset } from "../geometry/rectangle.js";
 import { clampValue } from "../geometry/statistics.js";
+import { getExposure } from "../viewpoints.js";
 import { computeUpperEnvelope } from "./envelope.js";
 import { SILHOUETTE_BAND_PX } from "./silhouette.js";
 
@@ -20,10 +20,20 @@ const SILHOUETTE_SIGMA_PX = 0.4;
 // A silhouette's depth is uncertain, which matters as far as its ray is not parallel to the side.
 const SILHOUETTE_DEPTH_SIGMA_PX = 3;
 const MAX_SURFACE_EROSION_PX = 2;
+const NARROW_TOP_SIGMA_PX = 0.8;
+const MIN_PART_OFFSET_PX = 3;
 
 function createReading({ pixelSizeM }, value, sigmaPx) {
   if (value === -Infinity) return null;
   return { value, sigmaM: Math.hypot(VIEW_SIGMA_M, VIEW_SIGMA_PX * pixelSizeM, sigmaPx * pixelSizeM) };
+}
+
+/** Whether a view saw something float beyond `side`, and none has faced that side to tell if it is a protrusion. */
+export function hasUnresolvedPart(outlines, side) {
+  if (outlines.some(({ cameraPosition }) => getExposure(side, cameraPosition) > MIN_FRONT_EXPOSURE)) return false;
+  return outlines.some(({ looseParts, pixelSizeM }) =>
+    looseParts.some((point) => getSideOffset(side, point) > MIN_PART_OFFSET_PX * pixelSizeM),
+  );
 }
 
 /** How much smear shortens a narrow tip in `outline`, in metres. */
@@ -37,7 +47,7 @@ function getTipErosion({ smearShare, pixelSizeM }) {
  */
 export function readSideExtent(outline, side, hasTips) {
   const { cameraPosition, front, silhouette, bandM, flatCount, pixelSizeM, spacingM } = outline;
-  const exposure = getSideOffset(side, cameraPosition) / getHorizontalDistance(side, cameraPosition);
+  const exposure = getExposure(side, cameraPosition);
   if (!(exposure >= MIN_SILHOUETTE_EXPOSURE)) return null;
   const { x, z, normalX, normalZ } = side;
   const getOffset = (point) => (point.x - x) * normalX + (point.z - z) * normalZ;
@@ -55,9 +65,12 @@ export function readSideExtent(outline, side, hasTips) {
 
 /** The height of the object according to `outline`. */
 export function readTopExtent(outline, rectangle) {
-  const { cameraPosition, surfaceTopM, silhouetteTopM, pixelSizeM } = outline;
+  const { cameraPosition, surfaceTopM, silhouetteTopM, hasNarrowTop, pixelSizeM } = outline;
   const riseM = cameraPosition.y - surfaceTopM;
   const exposure = riseM / Math.hypot(riseM, getHorizontalDistance(rectangle, cameraPosition));
+  // The end of a rod is too narrow for surfels, and too narrow for its silhouette to overshoot.
+  if (hasNarrowTop && exposure > MIN_TOP_EXPOSURE)
+    return createReading(outline, Math.max(surfaceTopM, silhouetteTopM), NARROW_TOP_SIGMA_PX);
   if (exposure > MIN_TOP_EXPOSURE || silhouetteTopM < surfaceTopM) return createReading(outline, surfaceTopM, 0);
   // Of a top at a grazing angle, the surfels miss the rim and the silhouette overshoots it.
   const erosionM = Math.min(silhouetteTopM - surfaceTopM, MAX_SURFACE_EROSION_PX * pixelSizeM);

@@ -11,6 +11,7 @@ const NOISE_BAND_M = 0.004;
 const NOISE_BAND_PX = 0.5;
 // Depth warp is about constant over this distance, so only a wider face shows its peaks and troughs.
 const WARP_SPAN_PX = 40;
+const MAX_NARROW_TOP_AREA_PX = 30;
 // The hull sets the yaw, so it takes only surfels that are safely not smear.
 const MIN_HULL_FACING = 0.4;
 
@@ -51,7 +52,7 @@ function computeFrontProfile(camera, surfels, { center, binWidthM, minY, bandM, 
 }
 
 /** Reduces a segmented `region` around `center`, in support coordinates, to its outline. */
-export function createOutline(camera, { surfels, boundary, stride }, center) {
+export function createOutline(camera, { surfels, boundary, stride, looseSurfels }, center) {
   const pixelSizeM = getPixelSize(camera, center);
   const bandM = NOISE_BAND_M + NOISE_BAND_PX * pixelSizeM;
   const flatCount = WARP_SPAN_PX / stride;
@@ -76,6 +77,7 @@ export function createOutline(camera, { surfels, boundary, stride }, center) {
     spacingM: stride * pixelSizeM,
     front,
     silhouette,
+    looseParts: computeConvexHull(looseSurfels),
     smearShare:
       silhouette.length > 0 ? computeMean(silhouette.map(({ smearShare }) => clampValue(smearShare, -1, 1))) : 0,
     hull: computeConvexHull(
@@ -84,6 +86,7 @@ export function createOutline(camera, { surfels, boundary, stride }, center) {
       ),
     ),
     surfaceTopM,
+    hasNarrowTop: heights.filter((y) => y > surfaceTopM - bandM).length * stride ** 2 < MAX_NARROW_TOP_AREA_PX,
     silhouetteTopM: computeUpperEnvelope(
       silhouette.map(({ y }) => y),
       SILHOUETTE_BAND_PX * pixelSizeM,

@@ -9,7 +9,6 @@ const SAMPLE_COUNT = 1700;
 const MIN_SAMPLE_COUNT = 20;
 // Smear between two surfaces forms a sheet along the line of sight. 0.25 is an incidence of 75 degrees.
 const MIN_FACING = 0.25;
-const MAX_DEPTH_SLOPE = 3;
 const MAX_HOLE_PX = 8;
 const SEED_SEARCH_RADIUS_PX = 12;
 const SEED_SEARCH_STRIDE_PX = 3;
@@ -18,6 +17,30 @@ const FOOTPRINT_MARGIN_M = 0.02;
 const MIN_TOP_EDGE_SHARE = 0.7;
 const DETACHED_OFFSET_PX = 6;
 const MAX_DETACHED_RISE_M = 0.5;
+const BEHIND_RANGE_M = [0.04, 0.6];
+const MAX_PART_COUNT = 4;
+const MIN_PART_SAMPLE_COUNT = 3;
+const MAX_PART_SAMPLE_COUNT = 150;
+const PART_SPACING_PX = 15;
+
+function readBeyondEdge({ surfel, stepU, stepV }, readMember) {
+  return readMember(surfel.u + stepU * DETACHED_OFFSET_PX, surfel.v + stepV * DETACHED_OFFSET_PX);
+}
+
+/** Returns isConnected(from, to), which also looks at every pixel between two samples for a step to a neighbour. */
+function createContinuityTest({ depthMm, width }, stride, maxIncrementMm) {
+  return function isConnected(from, to) {
+    const changeMm = 1000 * (to.depth > from.depth ? to.depth - from.depth : from.depth - to.depth);
+    if (changeMm < maxIncrementMm) return true;
+    if (changeMm > maxIncrementMm * stride) return false;
+    const indexStep = Math.sign(to.v - from.v) * width + Math.sign(to.u - from.u);
+    const endIndex = to.v * width + to.u;
+    for (let index = from.v * width + from.u; index !== endIndex; index += indexStep) {
+      if (Math.abs(depthMm[index + indexStep] - depthMm[index]) > maxIncrementMm) return false;
+    }
+    return true;
+  };
+}
 
 /** The member surfel nearest to `target`, among the pixels around it; undefined when `target` is hidden. */
 function findSeedAtTarget(camera, target, readMember) {
@@ -55,18 +78,43 @@ function findSeedsOnTop(boundary, known, readMember) {
     surfel !== null && surfel.y < known.heightM + MAX_DETACHED_RISE_M && isInFootprint(surfel);
   return boundary
     .filter(({ surfel }) => surfel.y > MIN_TOP_EDGE_SHARE * known.heightM)
-    .map(({ surfel, stepU, stepV }) =>
-      readMember(surfel.u + stepU * DETACHED_OFFSET_PX, surfel.v + stepV * DETACHED_OFFSET_PX),
-    )
+    .map((entry) => readBeyondEdge(entry, readMember))
     .filter(isOnTop);
+}
+
+/** Member surfels just beyond the edge of `region` and a little behind it. */
+function selectSeedsBehind({ boundary }, readMember) {
+  const seeds = [];
+  boundary.forEach(({ surfel, stepU, stepV }) => {
+    const seed = readBeyondEdge({ surfel, stepU, stepV }, readMember);
+    const gapM = seed === null ? 0 : seed.depth - surfel.depth;
+    if (gapM > BEHIND_RANGE_M[0] && gapM < BEHIND_RANGE_M[1]) seeds.push(seed);
+  });
+  return seeds;
+}
+
+/** The surfels of the small regions at `seeds` that do not reach the floor, and so are attached to something. */
+function findFloatingParts(camera, seeds, growth, minY) {
+  const looseSurfels = [];
+  let remainingSeeds = seeds;
+  for (let count = 0; count < MAX_PART_COUNT && remainingSeeds.length > 0; count++) {
+    const seed = remainingSeeds[0];
+    const { surfels, touchesBorder } = growRegion(camera, seed, { ...growth, maxCount: MAX_PART_SAMPLE_COUNT });
+    const isSmall = surfels.length >= MIN_PART_SAMPLE_COUNT && surfels.length < MAX_PART_SAMPLE_COUNT;
+    if (isSmall && !touchesBorder && surfels.every(({ y }) => y > 2 * minY)) looseSurfels.push(...surfels);
+    remainingSeeds = remainingSeeds.filter(({ u, v }) => Math.hypot(u - seed.u, v - seed.v) > PART_SPACING_PX);
+  }
+  return looseSurfels;
 }
 
 /**
  * Segments the object at `target` in a levelled `camera`. Parts that are detached in this view, such as a carton on
  * top of a tall load, are included when they lie within the `known` measurement's footprint.
- * Returns null, or the region of growRegion with its `stride`.
+ * Returns null, or the region of growRegion with its `stride`. With `hasProtrusions`, `looseSurfels` belong to floating
+ * things just behind the object, which may be its own protrusions.
  */
-export function segmentObject(camera, { overview, target, known, expectedAreaPx }) {
+export function segmentObject(camera, { overview, target, known, expectedAreaPx, settings }) {
+  const { maxDepthSlope, hasProtrusions } = settings;
   const pixelSizeM = getPixelSize(camera, target);
   const readSurfel = createSurfelReader(camera, chooseNormalRadius(pixelSizeM));
   const minY = MIN_OBJECT_HEIGHT_M + pixelSizeM;
@@ -80,10 +128,12 @@ export function segmentObject(camera, { overview, target, known, expectedAreaPx 
   if (!firstSeed) return null;
 
   const stride = chooseStride(expectedAreaPx, SAMPLE_COUNT);
-  const maxDepthStepM = (MAX_DEPTH_SLOPE * stride + 1) * pixelSizeM;
-  const isConnected = (from, to) => to.depth - from.depth < maxDepthStepM && from.depth - to.depth < maxDepthStepM;
-  const region = growRegion(camera, firstSeed, { stride, readSurfel, isMember, isConnected, maxHolePx: MAX_HOLE_PX });
+  const isConnected = createContinuityTest(camera, stride, 1000 * maxDepthSlope * pixelSizeM);
+  const growth = { stride, readSurfel, isMember, isConnected, maxHolePx: MAX_HOLE_PX };
+  const region = growRegion(camera, firstSeed, growth);
   seeds.forEach(region.growFrom);
   if (known) findSeedsOnTop(region.boundary, known, readMember).forEach(region.growFrom);
-  return region.surfels.length >= MIN_SAMPLE_COUNT ? { ...region, stride } : null;
+  if (region.surfels.length < MIN_SAMPLE_COUNT) return null;
+  const seedsBehind = hasProtrusions ? selectSeedsBehind(region, readMember) : [];
+  return { ...region, stride, looseSurfels: findFloatingParts(camera, seedsBehind, growth, minY) };
 }

@@ -8,6 +8,12 @@ import { segmentObject } from "./segmentation.js";
 import { chooseSupport } from "./supportChoice.js";
 import { continuesAtLowConfidence } from "./unreliableEdge.js";
 
+// `maxDepthSlope` is the depth change, in pixel sizes, that separates two adjacent pixels. Pallets stand close to their
+// neighbours and need a strict value; thin protrusions are mostly smear and need a lenient one.
+const MODE_SETTINGS = {
+  irregular: { allowsTable: true, hasProtrusions: true, maxDepthSlope: 4 },
+  pallet: { allowsTable: false, hasProtrusions: false, maxDepthSlope: 2.5 },
+};
 const SECTOR_COUNT = 24;
 const MIN_LOCKED_VIEW_COUNT = 2;
 const INITIAL_AREA_PX = 12000;
@@ -24,8 +30,8 @@ function computeArc(center, positions) {
   return 2 * Math.PI - Math.max(...gaps);
 }
 
-function measureOutlines(outlines, support, isPallet) {
-  const { rectangle, heightM, sigmaM } = fuseExtents(outlines, !isPallet);
+function measureOutlines(outlines, support, settings) {
+  const { rectangle, heightM, sigmaM } = fuseExtents(outlines, settings.hasProtrusions);
   const positions = outlines.map((outline) => outline.cameraPosition);
   const isBounded = sigmaM !== null && computeArc(rectangle, positions) >= MIN_ARC_RADIANS;
   const isCovered = getSides(rectangle).every((side) => computeSideCoverage(side, positions) >= MIN_GOOD_COVERAGE);
@@ -50,18 +56,25 @@ function getRejectionReason(camera, region, outline) {
  * Irregular and Pallet modes: keeps one outline per direction and bounds them all. Only views that show the whole
  * object count. See dimensioner.js for the scan interface.
  */
-export function createWalkAroundScan(target, { isPallet }) {
+export function createWalkAroundScan(target, mode) {
+  const settings = MODE_SETTINGS[mode];
   let outlineStore = null;
   let expectedAreaPx = INITIAL_AREA_PX;
   let measurement = null;
 
   function addView(view) {
     const known = outlineStore && measurement;
-    const support = chooseSupport(view, known?.support, !isPallet);
+    const support = chooseSupport(view, known?.support, settings.allowsTable);
     if (!support) return { reason: REASONS.NO_SUPPORT };
     const camera = levelCamera(view.camera, support);
     const supportTarget = toSupportPoint(support, target);
-    const region = segmentObject(camera, { overview: view.overview, target: supportTarget, known, expectedAreaPx });
+    const region = segmentObject(camera, {
+      overview: view.overview,
+      target: supportTarget,
+      known,
+      expectedAreaPx,
+      settings,
+    });
     expectedAreaPx = region ? region.surfels.length * region.stride ** 2 : expectedAreaPx / 4;
     if (region === null) return { reason: REASONS.NO_OBJECT };
 
@@ -69,13 +82,13 @@ export function createWalkAroundScan(target, { isPallet }) {
     if (outline.front.length === 0) return { reason: REASONS.NO_OBJECT };
     const reason = getRejectionReason(camera, region, outline);
     if (reason) {
-      if (known) return { reason };
-      measurement = { ...measureOutlines([outline], support, isPallet), reason };
+      if (known) return { reason, isObjectSeen: true };
+      measurement = { ...measureOutlines([outline], support, settings), reason };
       return { reason, camera };
     }
     outlineStore = outlineStore ?? createSectorStore(computeMinimumRectangle(outline.hull), SECTOR_COUNT);
     outlineStore.putItem(camera.position, outline);
-    measurement = measureOutlines(outlineStore.getItems(), support, isPallet);
+    measurement = measureOutlines(outlineStore.getItems(), support, settings);
     return { reason: null, camera };
   }
 
