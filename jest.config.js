@@ -1,3 +1,5 @@
+import { fileURLToPath } from "node:url";
+
 const TRANSFORMED_PACKAGES = [
   "(jest-)?react-native",
   "@react-native(-community)?",
@@ -16,6 +18,8 @@ function createProject(platform, testMatch) {
     roots: ["<rootDir>/app"],
     testMatch,
     setupFiles: ["react-native-gesture-handler/jestSetup"],
+    // Metro imports three's ES module. Its CommonJS entry only prints a deprecation warning and forwards to that.
+    moduleNameMapper: { "^three$": fileURLToPath(import.meta.resolve("three")) },
     transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join("|")}))`],
   };
 }

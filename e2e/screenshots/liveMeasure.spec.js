@@ -9,7 +9,7 @@ import {
   tapPicture,
   waitForGoodTracking,
 } from "../support/liveMeasure.js";
-import { getButton, getHeading } from "../support/measurementScreens.js";
+import { getButton, getHeading, getRow, saveReview, waitForStoredMeasurements } from "../support/measurementScreens.js";
 
 test("a box, from the permission to its snapshot", async ({ page, saveScreenshot }) => {
   await signInToApp(page, await createAccount(), { previewOptions: { cameraPermission: "denied" } });
@@ -48,6 +48,26 @@ for (const modeLabel of ["Irregular", "Pallet"]) {
     await saveScreenshot(`${name}-snapshot`);
   });
 }
+
+test("a snapshot that is loading, and then unreachable", async ({ page, createPhone, saveScreenshot }) => {
+  const account = await createAccount();
+  const otherPhone = await createPhone();
+  await signInToApp(otherPhone, account, { previewOptions: { depthSensor: "fixed" } });
+  await openLiveMeasure(otherPhone);
+  await captureWhenGood(otherPhone);
+  await saveReview(otherPhone);
+  const [{ modelFileKey }] = await waitForStoredMeasurements(account, account.personalWorkspace, 1);
+
+  await signInToApp(page, account);
+  let failDownload;
+  const failurePromise = new Promise((resolve) => (failDownload = resolve));
+  await page.route(`**/media/${modelFileKey}*`, (route) => failurePromise.then(() => route.abort()));
+  await getRow(page, "Box measurement").click();
+  await saveScreenshot("snapshot-loading");
+  failDownload();
+  await getVisibleText(page, "Connect to the internet to see").waitFor();
+  await saveScreenshot("snapshot-offline");
+});
 
 test("corner tapping", async ({ page, saveScreenshot }) => {
   await signInToApp(page, await createAccount(), { previewOptions: { cameraMotion: "still" } });

@@ -12,7 +12,7 @@ const NOTICES = {
     icon: "videocam-off-outline",
     tone: "warning",
     title: "Camera interrupted",
-    message: "A call or another app is using the camera. Measuring starts again as soon as it's free.",
+    message: "A call, another app or split screen has taken the camera. Measuring starts again when it's free.",
     canEnterManually: true,
   },
   installing: {

@@ -46,6 +46,7 @@ export function createScan({ depthSensor, mode }) {
   let latestOriginId = null;
 
   function updateState(changes) {
+    if (store.getState().isFrozen) return;
     const state = { ...store.getState(), ...changes };
     const estimate = state.tool === "corners" ? fitCornerPoints(state.cornerPoints) : dimensioner?.getEstimate();
     store.setState({ ...state, result: createLiveResult(estimate ?? NO_ESTIMATE, state.worldToClip) });
@@ -53,7 +54,6 @@ export function createScan({ depthSensor, mode }) {
 
   function addFrame({ tracking, originId, worldToClip, depthFrame }) {
     const state = store.getState();
-    if (state.isFrozen) return;
     const trackingState = TRACKING_STATES[tracking];
     const hasLostOrigin = originId !== latestOriginId || trackingState === "lost";
     latestOriginId = originId;
@@ -67,7 +67,6 @@ export function createScan({ depthSensor, mode }) {
 
   /** Discards what was measured. `settings` may hold another `mode` or `tool`. */
   function restart(settings) {
-    if (store.getState().isFrozen) return;
     dimensioner = null;
     updateState({ ...NO_CORNERS, ...settings });
   }
