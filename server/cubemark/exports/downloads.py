@@ -6,16 +6,16 @@ from datetime import timedelta
 from hashlib import sha256
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import delete
+from sqlalchemy import delete, literal, select
 from sqlalchemy.orm import Session
 
 from cubemark.clock import get_utc_now
 from cubemark.context import AppContext
 from cubemark.errors import InvalidInputError, NotFoundError
-from cubemark.exports.query import has_more_rows_than
 from cubemark.exports.rows import ExportLocale
 from cubemark.exports.schemas import ExportCreate, ExportFormat
 from cubemark.exports.xlsx_format import MAX_XLSX_ROW_COUNT
+from cubemark.measurements.filtering import apply_filters, has_more_rows_than
 from cubemark.models.accounts import LengthUnit, WeightUnit
 from cubemark.models.exports import ExportDownload
 from cubemark.models.workspaces import Membership, UnitSystem, Workspace
@@ -38,10 +38,10 @@ class DownloadExpiredError(NotFoundError):
 
 
 def create_download_token(session: Session, membership: Membership, request: ExportCreate) -> str:
-    workspace = membership.workspace
-    if not has_more_rows_than(session, workspace, request, 0):
+    matches = apply_filters(select(literal(1)), membership.workspace, request.filters, ids=request.ids)
+    if not has_more_rows_than(session, matches, 0):
         raise InvalidInputError("empty_export", "No measurement matches, so there is nothing to export.")
-    if request.format is ExportFormat.XLSX and has_more_rows_than(session, workspace, request, MAX_XLSX_ROW_COUNT):
+    if request.format is ExportFormat.XLSX and has_more_rows_than(session, matches, MAX_XLSX_ROW_COUNT):
         message = f"An XLSX export holds at most {MAX_XLSX_ROW_COUNT:,} rows. Narrow the filter, or export CSV."
         raise InvalidInputError("xlsx_row_limit", message)
     token = secrets.token_urlsafe()

@@ -1,27 +1,26 @@
 """Reading the rows of an export."""
 
+import json
 from collections.abc import Generator
-from typing import Any, TypeVarTuple
 
-from sqlalchemy import Engine, Integer, Select, String, func, literal, select, type_coerce
+from sqlalchemy import Engine, Integer, Select, String, func, select
 from sqlalchemy.orm import Session
 
 from cubemark.exports.rows import ExportLocale, ExportRecord, ExportRow, build_row
 from cubemark.exports.schemas import ExportCreate
-from cubemark.measurements.filtering import apply_filters, apply_sort
+from cubemark.measurements.filtering import apply_filters, apply_sort, choose_sorting_index
 from cubemark.models.accounts import REMOVED_USER_NAME, User
+from cubemark.models.expressions import build_unix_seconds
 from cubemark.models.measurements import Measurement
 from cubemark.models.workspaces import Branch, Workspace
 
-Columns = TypeVarTuple("Columns")
-
 BATCH_SIZE = 2000
 
-# In the order of ExportRecord's fields.
-RECORD_COLUMNS: tuple[Any, ...] = (
-    Measurement.id,
-    Measurement.captured_at,
-    type_coerce(Measurement.mode, String),
+# The fields of ExportRecord as one JSON column. PyMySQL decodes each column in Python, which took half of the time.
+RECORD_JSON = func.json_array(
+    func.lower(func.hex(Measurement.id)),
+    build_unix_seconds(Measurement.captured_at),
+    Measurement.mode,
     *((side * 100).cast(Integer) for side in (Measurement.length_cm, Measurement.width_cm, Measurement.height_cm)),
     (Measurement.actual_weight_kg * 1000).cast(Integer),
     (Measurement.dim_weight_kg * 1000).cast(Integer),
@@ -30,30 +29,28 @@ RECORD_COLUMNS: tuple[Any, ...] = (
     Measurement.reference,
     Branch.name,
     func.coalesce(User.display_name, REMOVED_USER_NAME),
+    type_=String,
 )
 
 
-def restrict_to_export(statement: Select[*Columns], workspace: Workspace, request: ExportCreate) -> Select[*Columns]:
-    return apply_filters(statement, workspace, request.filters, request.filters.sort, request.ids)
-
-
-def has_more_rows_than(session: Session, workspace: Workspace, request: ExportCreate, row_count: int) -> bool:
-    statement = restrict_to_export(select(literal(1)), workspace, request)
-    return session.scalar(statement.offset(row_count).limit(1)) is not None
-
-
-def read_row_batches(
-    engine: Engine, workspace: Workspace, request: ExportCreate, locale: ExportLocale
-) -> Generator[list[ExportRow], None, None]:
-    """Stream one statement's result, so that the rows are a consistent snapshot and memory use is constant."""
+def build_statement(session: Session, workspace: Workspace, request: ExportCreate) -> Select[str]:
+    index_name = choose_sorting_index(session, workspace, request.filters)
     statement = (
-        restrict_to_export(select(*RECORD_COLUMNS), workspace, request)
+        apply_filters(select(RECORD_JSON), workspace, request.filters, index_name, request.ids)
         .outerjoin(Branch, Branch.id == Measurement.branch_id)
         .outerjoin(User, User.id == Measurement.created_by)
     )
+    return apply_sort(statement, request.filters)
+
+
+def read_row_batches(
+    engine: Engine, statement: Select[str], locale: ExportLocale
+) -> Generator[list[ExportRow], None, None]:
+    """Stream one statement's result, so that the rows are a consistent snapshot and memory use is constant."""
     with engine.connect().execution_options(yield_per=BATCH_SIZE) as connection:
         # A slow download must not keep a connection from the requests' pool.
         connection.detach()
-        with connection.execute(apply_sort(statement, request.filters)) as result:
-            for records in result.partitions():
+        with connection.scalars(statement) as result:
+            for json_rows in result.partitions():
+                records = json.loads(f"[{','.join(json_rows)}]")
                 yield [build_row(ExportRecord._make(record), locale) for record in records]

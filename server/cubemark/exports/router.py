@@ -10,7 +10,7 @@ from cubemark.context import Context
 from cubemark.database import DatabaseSession
 from cubemark.exports.csv_format import encode_csv
 from cubemark.exports.downloads import build_file_name, create_download_token, redeem_download_token
-from cubemark.exports.query import read_row_batches
+from cubemark.exports.query import build_statement, read_row_batches
 from cubemark.exports.schemas import ExportCreate, ExportFormat, ExportResponse
 from cubemark.exports.xlsx_format import encode_xlsx
 from cubemark.workspaces.access import require_membership
@@ -51,7 +51,9 @@ def download_export(
     """Stream the file. The token is the only credential, and works once."""
     export = redeem_download_token(session, token)
     export_format = export.request.format
-    batches = read_row_batches(context.engine, export.workspace, export.request, export.locale)
+    batches = read_row_batches(
+        context.engine, build_statement(session, export.workspace, export.request), export.locale
+    )
     exit_stack.callback(batches.close)
     headers = {
         "Content-Disposition": f'attachment; filename="{build_file_name(export.workspace, export_format)}"',

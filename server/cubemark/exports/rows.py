@@ -4,7 +4,6 @@ import re
 from dataclasses import dataclass
 from datetime import datetime
 from typing import NamedTuple
-from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from cubemark.models.accounts import LengthUnit, WeightUnit
@@ -24,8 +23,8 @@ NON_WHITESPACE_CONTROL_CHARACTER = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\x7f-
 class ExportRecord(NamedTuple):
     """A measurement with its lengths in hundredths of a centimetre and its weights in grams."""
 
-    id: UUID
-    captured_at: datetime
+    id_hex: str
+    captured_at_unix_seconds: int
     mode: str
     length: int
     width: int
@@ -70,8 +69,8 @@ def build_row(record: ExportRecord, locale: ExportLocale) -> ExportRow:
     length_scale = 100 if locale.length_unit is LengthUnit.CM else CENTIMETRE_HUNDREDTHS_PER_INCH
     convert_weight = convert_to_kilograms if locale.weight_unit is WeightUnit.KG else convert_to_pounds
     return ExportRow(
-        str(record.id),
-        record.captured_at.astimezone(locale.time_zone),
+        format_uuid(record.id_hex),
+        datetime.fromtimestamp(record.captured_at_unix_seconds, locale.time_zone),
         record.mode,
         divide_to_hundredths(record.length, length_scale),
         divide_to_hundredths(record.width, length_scale),
@@ -86,6 +85,11 @@ def build_row(record: ExportRecord, locale: ExportLocale) -> ExportRow:
         replace_control_characters(record.branch_name or ""),
         replace_control_characters(record.created_by_name),
     )
+
+
+def format_uuid(digits: str) -> str:
+    """Give the result of `str(UUID(digits))` without building the object."""
+    return f"{digits[:8]}-{digits[8:12]}-{digits[12:16]}-{digits[16:20]}-{digits[20:]}"
 
 
 def divide_to_hundredths(dividend: int, divisor: int) -> float:

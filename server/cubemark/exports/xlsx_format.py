@@ -39,6 +39,6 @@ def write_workbook(path: Path, rows: Iterable[ExportRow]) -> None:
                 if isinstance(value, float):
                     sheet.write_number(row_index, column_index, value)
                 elif isinstance(value, datetime):
-                    sheet.write_datetime(row_index, column_index, value.replace(microsecond=0), time_format)
+                    sheet.write_datetime(row_index, column_index, value, time_format)
                 elif value:
                     sheet.write_string(row_index, column_index, value, text_format)

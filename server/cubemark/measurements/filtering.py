@@ -3,7 +3,8 @@
 from typing import Any, TypeVarTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, or_
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, literal, or_, select
+from sqlalchemy.orm import Session
 
 from cubemark.measurements.derived import compute_barcode_digest
 from cubemark.measurements.schemas import MeasurementFilters, SortedFilters, SortField
@@ -14,9 +15,8 @@ from cubemark.workspaces.dates import build_date_conditions
 
 Columns = TypeVarTuple("Columns")
 
-# Sorting this many days by weight takes about as long as walking the weight index until a page has been found.
-MAX_SORTED_DAY_COUNT = 7
-MAX_SORTED_DAY_COUNT_OF_BRANCH_OR_CREATOR = 45
+MAX_SORTED_ROW_COUNT = 8000
+INDEXED_FILTERS = {"barcode", "has_damage", "created_by", "branch_id", "from_date", "to_date"}
 
 IS_DIM_ABOVE_ACTUAL = and_(
     Measurement.actual_weight_kg.is_not(None), Measurement.dim_weight_kg > Measurement.actual_weight_kg
@@ -27,7 +27,7 @@ def apply_filters(
     statement: Select[*Columns],
     workspace: Workspace,
     filters: MeasurementFilters,
-    sort: SortField = SortField.CAPTURED_AT,
+    index_name: str | None = None,
     ids: list[UUID] | None = None,
 ) -> Select[*Columns]:
     """Restrict `statement` to the workspace's undeleted measurements that match `filters` and are among `ids`."""
@@ -40,7 +40,7 @@ def apply_filters(
     if ids is not None:
         statement = statement.where(table.id.in_(ids))
     if table is Measurement:
-        index_name = choose_index(filters, sort) if ids is None else "uq_measurements_id"
+        index_name = "uq_measurements_id" if ids is not None else index_name or choose_index(filters)
         return statement.select_from(Measurement).with_hint(Measurement, f"FORCE INDEX (`{index_name}`)")
     has_same_key = and_(
         Measurement.workspace_id == table.workspace_id,
@@ -104,14 +104,12 @@ def build_reference_conditions(
     return [column == value if isinstance(value, UUID) else column.is_(None)]
 
 
-def choose_index(filters: MeasurementFilters, sort: SortField) -> str:
+def choose_index(filters: MeasurementFilters) -> str:
     """With ORDER BY and LIMIT, the optimiser's own choice changes with its statistics and can scan the workspace."""
     if filters.barcode:
         return "ix_measurements_barcode"
     if filters.has_damage:
         return "ix_measurements_damage"
-    if sort is SortField.CHARGEABLE_WEIGHT and not is_short_date_range(filters):
-        return "ix_measurements_weight"
     if filters.created_by:
         return "ix_measurements_creator"
     if filters.branch_id:
@@ -119,9 +117,16 @@ def choose_index(filters: MeasurementFilters, sort: SortField) -> str:
     return "PRIMARY"
 
 
-def is_short_date_range(filters: MeasurementFilters) -> bool:
-    if filters.from_date is None or filters.to_date is None:
-        return False
-    is_narrowed = filters.branch_id or filters.created_by
-    max_day_count = MAX_SORTED_DAY_COUNT_OF_BRANCH_OR_CREATOR if is_narrowed else MAX_SORTED_DAY_COUNT
-    return (filters.to_date - filters.from_date).days < max_day_count
+def choose_sorting_index(session: Session, workspace: Workspace, filters: SortedFilters) -> str:
+    """Sort few candidates by weight directly. Among many, walking the weight index soon finds a page of them."""
+    if filters.sort is SortField.CHARGEABLE_WEIGHT and get_driving_table(filters) is Measurement:
+        indexed_filters = MeasurementFilters(**filters.model_dump(include=INDEXED_FILTERS))
+        if has_more_rows_than(
+            session, apply_filters(select(literal(1)), workspace, indexed_filters), MAX_SORTED_ROW_COUNT
+        ):
+            return "ix_measurements_weight"
+    return choose_index(filters)
+
+
+def has_more_rows_than(session: Session, statement: Select[int], row_count: int) -> bool:
+    return session.scalar(statement.offset(row_count).limit(1)) is not None

@@ -8,7 +8,7 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from cubemark.measurements.fields import ChargeableWeight
-from cubemark.measurements.filtering import apply_filters, apply_sort, get_sort_columns
+from cubemark.measurements.filtering import apply_filters, apply_sort, choose_sorting_index, get_sort_columns
 from cubemark.measurements.responses import build_measurement_responses, load_measurements
 from cubemark.measurements.schemas import (
     MeasurementFilters,
@@ -35,7 +35,8 @@ def get_measurement_page(
 ) -> Page[MeasurementResponse]:
     """Select the page's keys first, which an index alone can usually answer, and then load only those rows."""
     sort_column, id_column = get_sort_columns(query)
-    statement = apply_sort(apply_filters(select(sort_column, id_column), workspace, query, query.sort), query)
+    index_name = choose_sorting_index(session, workspace, query)
+    statement = apply_sort(apply_filters(select(sort_column, id_column), workspace, query, index_name), query)
     if query.cursor:
         key = decode_cursor(query.cursor, CURSOR_ADAPTERS[query.sort])
         statement = statement.where(

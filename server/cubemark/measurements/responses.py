@@ -5,13 +5,18 @@ from sqlalchemy.orm import Session, joinedload
 
 from cubemark.measurements.schemas import MeasurementResponse
 from cubemark.media.photos import load_photos
+from cubemark.models.accounts import User
 from cubemark.models.measurements import Measurement
 from cubemark.models.media import PhotoParentType
+from cubemark.models.workspaces import Branch
 
 
 def load_measurements(session: Session, *conditions: ColumnElement[bool]) -> Sequence[Measurement]:
     """Load the matching measurements with the branch and creator that their responses name."""
-    statement = select(Measurement).options(joinedload(Measurement.branch), joinedload(Measurement.creator))
+    statement = select(Measurement).options(
+        joinedload(Measurement.branch).load_only(Branch.name),
+        joinedload(Measurement.creator).load_only(User.display_name),
+    )
     return session.scalars(statement.where(*conditions)).all()
 
 

@@ -8,13 +8,12 @@ from sqlalchemy import Integer, Label, SQLColumnExpression, func
 
 from cubemark.clock import get_utc_now
 from cubemark.errors import InvalidInputError
+from cubemark.models.expressions import build_unix_seconds
 from cubemark.panel.schemas import PeriodQuery
 from cubemark.workspaces.dates import check_date_order, get_day_start
 
 DEFAULT_DAY_COUNT = 30
 MAX_DAY_COUNT = 366
-# MySQL's TO_SECONDS('1970-01-01').
-UNIX_EPOCH_SECONDS = 62_167_219_200
 
 
 @dataclass(frozen=True)
@@ -47,5 +46,5 @@ def build_day_index(column: SQLColumnExpression[datetime], period: Period, time_
 
     INTERVAL() does a binary search among the same day starts that the date filters use.
     """
-    day_starts = [int(get_day_start(day, time_zone).timestamp()) + UNIX_EPOCH_SECONDS for day in period.list_days()]
-    return (func.interval(func.to_seconds(column), *day_starts, type_=Integer) - 1).label("day_index")
+    day_starts = [int(get_day_start(day, time_zone).timestamp()) for day in period.list_days()]
+    return (func.interval(build_unix_seconds(column), *day_starts, type_=Integer) - 1).label("day_index")

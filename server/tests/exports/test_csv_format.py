@@ -19,8 +19,8 @@ CASES = load_fixture("csv.json")
 def build_record(measurement):
     weights_kg = select_fields(measurement, "actualWeightKg", "dimWeightKg", "chargeableWeightKg")
     return ExportRecord(
-        UUID(measurement["id"]),
-        datetime.fromisoformat(measurement["capturedAt"]),
+        UUID(measurement["id"]).hex,
+        int(datetime.fromisoformat(measurement["capturedAt"]).timestamp()),
         measurement["mode"],
         *(round(side * 100) for side in select_fields(measurement, "lengthCm", "widthCm", "heightCm")),
         *(weight and round(weight * 1000) for weight in weights_kg),

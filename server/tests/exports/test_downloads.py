@@ -127,3 +127,10 @@ def test_xlsx_is_refused_one_row_past_its_limit(team, monkeypatch):
     past_limit = post_export(team.owner, team.workspace_id, format="xlsx")
 
     assert (at_limit.status_code, read_error(past_limit)) == (201, (422, "xlsx_row_limit"))
+
+
+@pytest.mark.parametrize("reference", ['Dock 4, "Łódź"\\東京 📦', "one\ntwo", "null"])
+def test_stored_text_is_exported_unchanged(team, reference):
+    create_measurement(team.owner, team.workspace_id, reference=reference)
+
+    assert read_csv_rows(team)[0]["reference"] == reference

@@ -1,5 +1,6 @@
 import pytest
 
+from cubemark.measurements import filtering
 from tests.support.factories import create_inspection, create_measurement, create_team, read_error, read_json
 from tests.support.measurements import format_time, list_measurement_ids, query_workspace, read_all_pages, select_fields
 
@@ -96,3 +97,12 @@ def test_reversed_date_range_is_refused(team):
     response = query_workspace(team, "/measurements", fromDate="2025-06-03", toDate="2025-06-02")
 
     assert read_error(response) == (422, "invalid_date_range")
+
+
+def test_weight_index_gives_the_same_order_as_sorting(filled_team, monkeypatch):
+    query = {"sort": "chargeableWeightKg", "branchId": "none", "limit": 2}
+    sorted_items = read_all_pages(filled_team, "/measurements", **query)
+
+    monkeypatch.setattr(filtering, "MAX_SORTED_ROW_COUNT", 1)
+
+    assert read_all_pages(filled_team, "/measurements", **query) == sorted_items
