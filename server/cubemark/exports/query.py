@@ -1,9 +1,11 @@
 """Reading the rows of an export."""
 
 import json
-from collections.abc import Generator
+from collections.abc import Generator, Iterator
+from contextlib import suppress
 
-from sqlalchemy import Engine, Integer, Select, String, func, select
+from sqlalchemy import Engine, Integer, Select, String, func, select, text
+from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import Session
 
 from cubemark.exports.rows import ExportLocale, ExportRecord, ExportRow, build_row
@@ -50,7 +52,21 @@ def read_row_batches(
     with engine.connect().execution_options(yield_per=BATCH_SIZE) as connection:
         # A slow download must not keep a connection from the requests' pool.
         connection.detach()
-        with connection.scalars(statement) as result:
-            for json_rows in result.partitions():
+        connection_id = connection.scalars(select(func.connection_id())).one()
+        partitions = connection.scalars(statement).partitions()
+        try:
+            for json_rows in partitions:
                 records = json.loads(f"[{','.join(json_rows)}]")
                 yield [build_row(ExportRecord._make(record), locale) for record in records]
+        except GeneratorExit:
+            abort_query(engine, connection_id, partitions)
+            raise
+
+
+def abort_query(engine: Engine, connection_id: int, partitions: Iterator[object]) -> None:
+    """Stop a cancelled download's query. PyMySQL can close a streamed result only by reading it to its end."""
+    with suppress(OperationalError):
+        with engine.connect() as connection:
+            connection.execute(text("KILL QUERY :id"), {"id": connection_id})
+        for _ in partitions:
+            continue

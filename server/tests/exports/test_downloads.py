@@ -1,13 +1,19 @@
 from datetime import datetime, timedelta
 from io import BytesIO
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 import pytest
 from openpyxl import load_workbook
-from sqlalchemy import select
+from sqlalchemy import event, select
 
+from cubemark.database import create_database_engine
 from cubemark.exports import downloads, query
+from cubemark.exports.rows import ExportLocale
+from cubemark.exports.schemas import ExportCreate
+from cubemark.models.accounts import LengthUnit, WeightUnit
 from cubemark.models.exports import ExportDownload
+from cubemark.models.workspaces import Workspace
 from tests.support.concurrency import run_concurrently
 from tests.support.factories import create_measurement, create_team, read_error, read_json
 from tests.support.measurements import (
@@ -134,3 +140,20 @@ def test_stored_text_is_exported_unchanged(team, reference):
     create_measurement(team.owner, team.workspace_id, reference=reference)
 
     assert read_csv_rows(team)[0]["reference"] == reference
+
+
+def test_cancelled_download_closes_its_database_connection(team, context, session, monkeypatch):
+    monkeypatch.setattr(query, "BATCH_SIZE", 1)
+    for _ in range(3):
+        create_measurement(team.owner, team.workspace_id)
+    workspace = session.get_one(Workspace, UUID(team.workspace_id))
+    statement = query.build_statement(session, workspace, ExportCreate(workspace_id=workspace.id))
+    engine, closed_connections = create_database_engine(context.settings), []
+    event.listen(engine, "close_detached", closed_connections.append)
+    batches = query.read_row_batches(engine, statement, ExportLocale(ZoneInfo("UTC"), LengthUnit.CM, WeightUnit.KG))
+    next(batches)
+
+    batches.close()
+
+    engine.dispose()
+    assert len(closed_connections) == 1
