@@ -59,10 +59,11 @@ export function NoMatches({ onClearFilters }) {
   );
 }
 
-function OfflineNotice() {
+function OfflineNotice({ error }) {
+  const title = error?.status ? "The server has a problem" : "Offline";
   return (
     <View style={styles.notice}>
-      <Banner icon="cloud-offline-outline" title="Offline" message="Showing only the records stored on this phone." />
+      <Banner icon="cloud-offline-outline" title={title} message="Showing only the records stored on this phone." />
     </View>
   );
 }
@@ -120,7 +121,7 @@ export function DayGroupedList({ list, timeKey, noun, drafts = [], renderRow, em
           {renderRow(item)}
         </CardRow>
       )}
-      ListHeaderComponent={list.isLocalOnly ? <OfflineNotice /> : null}
+      ListHeaderComponent={list.isLocalOnly && list.status !== "error" ? <OfflineNotice error={list.error} /> : null}
       ListEmptyComponent={list.status === "ready" ? emptyState : <PendingState list={list} />}
       ListFooterComponent={sections.length > 0 ? <ListEnd list={list} noun={noun} /> : null}
     />

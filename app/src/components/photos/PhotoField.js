@@ -56,7 +56,8 @@ export function PhotoField({ photos, onChange, maxCount, recoveryKey, error }) {
           <Button title="Gallery" icon="images-outline" onPress={() => requestPhotos("gallery")} {...buttonProps} />
         </ButtonRow>
       )}
-      {Boolean(problem ?? error) && <FieldError message={problem ?? error} />}
+      {Boolean(problem) && <FieldError message={problem} />}
+      {Boolean(error) && <FieldError message={error} />}
       <Sheet isVisible={isCameraDenied} title="Take photo" onClose={() => setIsCameraDenied(false)}>
         <CameraPermissionNotice reason="Cubemark needs the camera to photograph cargo. You can still add photos from the gallery." />
       </Sheet>

@@ -55,7 +55,6 @@ export function PhotoViewer({ photos, firstNumber, index, onIndexChange, onClose
       navigationBarTranslucent
       animationType="fade"
       aria-label="Photo viewer"
-      supportedOrientations={["portrait", "landscape"]}
       onRequestClose={onClose}
     >
       <StatusBar style="light" />

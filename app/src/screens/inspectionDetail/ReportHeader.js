@@ -12,7 +12,13 @@ import { SyncBadge } from "../../components/sync/SyncBadge.js";
 import { useWorkspace } from "../../state/workspace.js";
 import { colors, spacing } from "../../theme/index.js";
 
-const MAX_DISPLAY_REFERENCE_LENGTH = 14;
+const MAX_DISPLAY_LENGTH = 14;
+const MAX_HEADLINE_LENGTH = 40;
+
+function getReferenceVariant({ length }) {
+  if (length <= MAX_DISPLAY_LENGTH) return "display";
+  return length <= MAX_HEADLINE_LENGTH ? "headline" : "title";
+}
 
 function Fact({ icon, label, value }) {
   return (
@@ -41,12 +47,7 @@ export function ReportHeader({ inspection }) {
           </AppText>
           <SyncBadge record={inspection} />
         </View>
-        <AppText
-          role="heading"
-          variant={shipmentRef.length > MAX_DISPLAY_REFERENCE_LENGTH ? "headline" : "display"}
-          color={colors.inverseText}
-          selectable
-        >
+        <AppText role="heading" variant={getReferenceVariant(shipmentRef)} color={colors.inverseText} selectable>
           {shipmentRef}
         </AppText>
         <View style={styles.line}>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Button } from "../../components/Button.js";
 import { ConfirmDialog } from "../../components/Dialog.js";
+import { useIsImportingPhotos } from "../../components/photos/usePhotoImport.js";
 import { SectionHeader } from "../../components/SectionHeader.js";
 import { useDeviceAdapters } from "../../state/services.js";
 import { spacing } from "../../theme/index.js";
@@ -20,6 +21,9 @@ export function DamageItemList({ form, draftId, registerSection }) {
   const { createId } = useDeviceAdapters();
   const { fields, append, remove } = useFieldArray({ control: form.control, name: "items" });
   const [indexToRemove, setIndexToRemove] = useState(null);
+  // Photos on their way to a removed item would arrive at the item that took its index.
+  const isImportingPhotos = useIsImportingPhotos();
+  const canRemove = fields.length > 1 && !isImportingPhotos;
 
   function requestRemoval(index) {
     if (isBlankItem(form.getValues(`items.${index}`))) remove(index);
@@ -43,7 +47,7 @@ export function DamageItemList({ form, draftId, registerSection }) {
         >
           <SectionHeader
             title={`Damage item ${index + 1}`}
-            actionTitle={fields.length > 1 && "Remove item"}
+            actionTitle={canRemove && "Remove item"}
             onActionPress={() => requestRemoval(index)}
           />
           <DamageItemCard control={form.control} draftId={draftId} index={index} />

@@ -69,10 +69,10 @@ export function InspectionForm({ initialDraft, isResumed }) {
     resolver: zodResolver(inspectionSchema),
     shouldFocusError: false,
   });
-  const stopAutosave = useDraftAutosave(form, { initialDraft, isResumed });
+  const isImportingPhotos = useIsImportingPhotos();
+  const stopAutosave = useDraftAutosave(form, { initialDraft, isResumed, isImportingPhotos });
   const { scrollRef, contentRef, registerSection } = useSectionScroll(form.formState);
   const measurementLink = useMeasurementLink(form.control);
-  const isImportingPhotos = useIsImportingPhotos();
   const [submission, setSubmission] = useState(null);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
@@ -108,6 +108,7 @@ export function InspectionForm({ initialDraft, isResumed }) {
         <IconButton
           icon="trash-outline"
           label="Discard draft"
+          isDisabled={isImportingPhotos}
           color={tones.danger.solid}
           onPress={() => setIsConfirmingDiscard(true)}
         />

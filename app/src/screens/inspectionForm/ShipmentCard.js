@@ -9,7 +9,7 @@ import { StyleSheet, View } from "react-native";
 import { BarcodeScannerModal } from "../../components/barcode/BarcodeScannerModal.js";
 import { RowCard } from "../../components/Card.js";
 import { FieldButton } from "../../components/FieldButton.js";
-import { IconTile, MODE_ICONS } from "../../components/Icon.js";
+import { Icon, IconTile, MODE_ICONS } from "../../components/Icon.js";
 import { ListRow } from "../../components/ListRow.js";
 import { FormPickerField } from "../../components/PickerField.js";
 import { FormTextField } from "../../components/TextField.js";
@@ -73,13 +73,13 @@ export function ShipmentCard({ form, measurementSummary, isCorrection }) {
             control={form.control}
             name="shipmentRef"
             label="Shipment reference"
-            placeholder="Waybill, order or tracking number"
+            placeholder="Waybill or order number"
             autoCapitalize="characters"
             autoCorrect={false}
             returnKeyType="done"
             readOnly={isCorrection}
             hint={isCorrection && "A correction keeps the original's reference."}
-            accessory={!isCorrection && scanButton}
+            accessory={isCorrection ? <Icon name="lock-closed-outline" color={colors.mutedText} /> : scanButton}
           />
         </View>
         {branchOptions.length > 1 && (

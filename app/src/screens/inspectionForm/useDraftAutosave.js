@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useRef } from "react";
 
 import { useDraftActions } from "../../state/drafts.js";
@@ -6,9 +6,10 @@ import { showErrorToast, showSuccessToast } from "../../utils/toasts.js";
 
 /**
  * Saves each change of `form` as its draft. A new form that is left unchanged leaves no draft.
+ * The screen cannot be left while `isImportingPhotos`, because those photos are not in the draft yet.
  * Returns `stopAutosave()`, to be called when the draft is submitted or discarded.
  */
-export function useDraftAutosave(form, { initialDraft, isResumed }) {
+export function useDraftAutosave(form, { initialDraft, isResumed, isImportingPhotos }) {
   const navigation = useNavigation();
   const { saveDraft, flushDrafts, discardDraft } = useDraftActions("inspection");
   const isStoppedRef = useRef(false);
@@ -32,7 +33,7 @@ export function useDraftAutosave(form, { initialDraft, isResumed }) {
   }, [form, initialDraft, isResumed, saveDraft]);
 
   const handleLeave = useEffectEvent(() => {
-    if (isStoppedRef.current) return;
+    if (isStoppedRef.current || isImportingPhotos) return;
     if (hasChangedRef.current) {
       flushDrafts().then(
         () => showSuccessToast("Draft saved", "Resume it from Home or History."),
@@ -43,6 +44,7 @@ export function useDraftAutosave(form, { initialDraft, isResumed }) {
     }
   });
 
+  usePreventRemove(isImportingPhotos, () => showErrorToast("Still adding photos", "Try again in a moment."));
   useEffect(() => navigation.addListener("beforeRemove", () => handleLeave()), [navigation]);
 
   return function stopAutosave() {

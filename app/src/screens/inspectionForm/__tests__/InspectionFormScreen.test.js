@@ -37,7 +37,7 @@ test("an untouched form states nothing, and says what each field needs", async (
 
   expect(screen.getAllByRole("alert").map((alert) => alert.props.children)).toEqual([
     "Enter or scan the shipment reference.",
-    "Photo required: add at least one photo of this damage.",
+    "Photo required: add one of this damage.",
     "Choose the type of damage.",
     "Choose how severe it is.",
   ]);
@@ -79,6 +79,17 @@ test("Submit waits for a photo that is still being added", async () => {
   await pressButton("Take photo");
 
   expect(screen.getByRole("button", { name: "Submit" })).toBeDisabled();
+});
+
+test("the form cannot be left while a photo is being added", async () => {
+  const { deviceAdapters, navigation } = await renderForm();
+  deviceAdapters.photos.encodeJpegFile.mockReturnValue(new Promise(() => {}));
+  await pressButton("Take photo");
+
+  await pressButton("Back");
+
+  expect(navigation.getCurrentRoute().name).toBe("Subject");
+  expect(screen.getByText("Still adding photos")).toBeOnTheScreen();
 });
 
 test("text that is typed while a photo is being added is kept", async () => {
