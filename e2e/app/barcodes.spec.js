@@ -85,7 +85,8 @@ test("a known barcode links to the earlier record, and can still be saved", asyn
 test("the Enter of a keyboard-emulating scanner does not save the form", async ({ page }) => {
   const waitForStored = await openReview(page);
 
-  await getField(page, "Barcode").pressSequentially("4006381333931\n");
+  await getField(page, "Barcode").fill("4006381333931");
+  await getField(page, "Barcode").press("Enter");
   await getField(page, "Reference").fill("PO-1");
   await saveReview(page);
 

@@ -106,7 +106,7 @@ test("an admin's day", async ({ page, saveScreenshot }) => {
 
 test("a sensor capture", async ({ page, saveScreenshot }) => {
   const { owner, workspace } = await createCompany({ branchNames: ["Rotterdam"] });
-  await signInToApp(page, owner, { workspace, previewOptions: { depthSensor: "fixed" } });
+  await signInToApp(page, owner, { workspace });
   await openLiveMeasure(page);
   await captureWhenGood(page);
   await scanBarcode(page, "4006381333931", { barcodeType: "ean13" });
@@ -170,6 +170,7 @@ test("loading and failing", async ({ page, saveScreenshot }) => {
   await saveScreenshot("history-error");
 
   await getButton(page, "Back").click();
+  await saveScreenshot("home-error");
   await reviewManualEntry(page);
   await page.evaluate(() => {
     Storage.prototype.setItem = () => {

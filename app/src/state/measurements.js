@@ -67,7 +67,9 @@ export function useHomeSummary() {
     [measurements, remainder, todayDate, timeZone],
   );
   const isOffline = useIsOffline();
-  return { ...summary, isLoading: !feed && !isOffline && !hasPullFailed && !isRemoved && measurements.length === 0 };
+  const isUnknown = !feed && !isRemoved && measurements.length === 0;
+  const hasFailed = isUnknown && (isOffline || hasPullFailed);
+  return { ...summary, hasFailed, isLoading: isUnknown && !hasFailed };
 }
 
 /** `totalCount` is null while it is unknown. */

@@ -24,7 +24,7 @@ export function TypedBarcodePanel({ onSubmit }) {
     <View style={styles.panel}>
       <TextField
         label="Or type the code"
-        placeholder="The characters under the barcode"
+        placeholder="As printed on the label"
         autoCapitalize="characters"
         autoCorrect={false}
         returnKeyType="done"

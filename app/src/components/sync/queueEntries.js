@@ -25,7 +25,7 @@ export function describeQueueEntry({ kind, action, record }) {
 
 export function describeSyncError(syncError) {
   if (syncError?.code === "upload_failed") {
-    return { title: describeError(syncError), message: "A photo or the 3D snapshot didn't reach the server." };
+    return { title: describeError(syncError), message: "One of its files didn't reach the server." };
   }
   return { title: "This couldn't be sent", message: describeError(syncError) };
 }

@@ -17,7 +17,8 @@ export function ExportBar({ list, filters, selection }) {
   const selectedItems = items.filter(({ id }) => isSelected(id));
   const unselectedCount = items.length - selectedItems.length;
   const hasUnloadedMatches = isInverted && totalCount !== items.length;
-  const selectedCount = hasUnloadedMatches ? totalCount && totalCount - unselectedCount : selectedItems.length;
+  const remainingCount = totalCount === null ? null : totalCount - unselectedCount;
+  const selectedCount = hasUnloadedMatches ? remainingCount : selectedItems.length;
   const selectAllText = totalCount === null ? "Select all" : `Select all ${formatNumber(totalCount)}`;
 
   function exportSelection() {

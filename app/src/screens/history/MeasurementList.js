@@ -23,7 +23,7 @@ function NoMeasurements() {
   const navigation = useNavigation();
   const { canCreate } = useWorkspace();
   return (
-    <EmptyState icon="cube-outline" title="No measurements yet" message="Saved measurements are listed here by day.">
+    <EmptyState icon="cube-outline" title="No measurements yet" message="They will be listed here by day.">
       {canCreate && (
         <Button title="New Measurement" icon="scan-outline" onPress={() => navigation.navigate("Capture")} />
       )}

@@ -1,6 +1,7 @@
 import { StyleSheet, View, useWindowDimensions } from "react-native";
 
 import { AppText } from "../../components/AppText.js";
+import { Banner } from "../../components/Banner.js";
 import { RowCard, cardStyle } from "../../components/Card.js";
 import { IconTile } from "../../components/Icon.js";
 import { ListRow } from "../../components/ListRow.js";
@@ -11,6 +12,7 @@ import { SectionHeader } from "../../components/SectionHeader.js";
 import { SkeletonRows } from "../../components/StateView.js";
 import { Touchable } from "../../components/Touchable.js";
 import { useHomeSummary } from "../../state/measurements.js";
+import { useSyncActions } from "../../state/syncStatus.js";
 import { useWorkspace } from "../../state/workspace.js";
 import { spacing } from "../../theme/index.js";
 import { HomeHeader } from "./HomeHeader.js";
@@ -53,10 +55,11 @@ export function HomeScreen({ navigation }) {
   useInterruptedFormRestore();
   const { canCreate } = useWorkspace();
   const { fontScale } = useWindowDimensions();
+  const { syncNow } = useSyncActions();
   const summary = useHomeSummary();
-  const { recentMeasurements, isLoading } = summary;
+  const { recentMeasurements, isLoading, hasFailed } = summary;
   const hasRecords = recentMeasurements.length > 0;
-  const isEmpty = !hasRecords && !isLoading;
+  const isEmpty = !hasRecords && !isLoading && !hasFailed;
   const openHistory = () => navigation.navigate("History");
 
   return (
@@ -76,7 +79,15 @@ export function HomeScreen({ navigation }) {
         <Shortcut title="History" icon="time-outline" tone="violet" onPress={openHistory} />
       </View>
       {!isEmpty && <SectionHeader title="Recent" actionTitle="See all" onActionPress={openHistory} />}
-      {isLoading && !hasRecords && <SkeletonRows />}
+      {isLoading && <SkeletonRows />}
+      {hasFailed && (
+        <Banner
+          icon="refresh"
+          title="Couldn't load recent measurements"
+          message="Tap to try again."
+          onPress={syncNow}
+        />
+      )}
       {hasRecords && (
         <RowCard>
           {recentMeasurements.map((measurement) => (

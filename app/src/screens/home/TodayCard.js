@@ -12,12 +12,13 @@ import { colors, scaleSize, spacing } from "../../theme/index.js";
 
 const TOTAL_WEIGHT_FORMAT = { minimumFractionDigits: 0, maximumFractionDigits: 1 };
 
-function TodayFigures({ summary: { todayCount, todayChargeableWeightKg, isLoading } }) {
+function TodayFigures({ summary: { todayCount, todayChargeableWeightKg, isLoading, hasFailed } }) {
   const units = useUnits();
-  const countText = isLoading ? "–" : formatNumber(todayCount);
+  const isUnknown = isLoading || hasFailed;
+  const countText = isUnknown ? "–" : formatNumber(todayCount);
   const noun = todayCount === 1 ? "measurement" : "measurements";
   const weightText = formatWeight(todayChargeableWeightKg, units, TOTAL_WEIGHT_FORMAT);
-  const label = isLoading ? "Today: loading" : `Today: ${countText} ${noun}, ${weightText} chargeable`;
+  const label = isUnknown ? "Today: not loaded" : `Today: ${countText} ${noun}, ${weightText} chargeable`;
   return (
     <View accessible role="group" aria-label={label}>
       <AppText variant="overline" color={colors.inverseMutedText}>
@@ -30,7 +31,7 @@ function TodayFigures({ summary: { todayCount, todayChargeableWeightKg, isLoadin
         <AppText color={colors.inverseMutedText} style={styles.noun}>
           {noun}
         </AppText>
-        {!isLoading && todayCount > 0 && (
+        {todayCount > 0 && (
           <AppText variant="button" color={colors.inverseText}>
             {weightText}
           </AppText>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "../../components/AppText.js";
 import { Card } from "../../components/Card.js";
 import { BoxSketch } from "../../components/measurements/BoxSketch.js";
-import { colors, spacing } from "../../theme/index.js";
+import { colors, scaleSize, spacing } from "../../theme/index.js";
 
 function Caption(textProps) {
   return <AppText variant="caption" color={colors.inverseMutedText} {...textProps} />;
@@ -39,7 +39,7 @@ export function LiveResult({ dimensions, weights, units }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, gap: spacing.xs, backgroundColor: colors.ink },
+  card: { flexGrow: 1, maxHeight: scaleSize(400), gap: spacing.xs, backgroundColor: colors.ink },
   figures: { flexDirection: "row", flexWrap: "wrap", alignItems: "flex-end", columnGap: spacing.md },
   inputs: { flexGrow: 1, paddingBottom: spacing.xs },
   sketch: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: spacing.xs },

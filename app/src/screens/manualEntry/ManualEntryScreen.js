@@ -58,10 +58,11 @@ export function ManualEntryScreen({ navigation, route }) {
   );
 
   // A field that is focused during the transition loses its keyboard again.
-  useEffect(
-    () => navigation.addListener("transitionEnd", ({ data }) => data.closing || setFocus("lengthCm")),
-    [navigation, setFocus],
-  );
+  useEffect(() => {
+    return navigation.addListener("transitionEnd", ({ data }) => {
+      if (!data.closing) setFocus("lengthCm");
+    });
+  }, [navigation, setFocus]);
 
   function openReview({ lengthCm, widthCm, heightCm }) {
     const draftId = draftIdRef.current;

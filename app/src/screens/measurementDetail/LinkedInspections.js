@@ -22,7 +22,6 @@ export function LinkedInspections({ measurement: { id: measurementId, hasDamage 
       {isEmpty && status === "loading" && <SkeletonRows rowCount={1} />}
       {isEmpty && status !== "loading" && (
         <Banner
-          tone="neutral"
           icon="cloud-offline-outline"
           title="The damage report isn't on this phone"
           message="Connect, then tap to try again."

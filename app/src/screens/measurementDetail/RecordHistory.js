@@ -72,7 +72,6 @@ function VersionList({ measurement }) {
   if (!data && error) {
     return (
       <Banner
-        tone="neutral"
         icon="cloud-offline-outline"
         title={error.isUnreachable ? "The history needs a connection" : "Couldn't load the history"}
         message="Tap to try again."

@@ -17,6 +17,15 @@ test("counts all of today's measurements and lists the last five", async () => {
   expect(screen.getAllByText(/^PO-/)).toHaveLength(5);
 });
 
+test("a workspace that could not be loaded is not shown as empty", async () => {
+  const prepare = ({ feeds, workspaceId }) => feeds.removeValue(workspaceId);
+
+  await renderScreen(HomeScreen, { isOffline: true, prepare });
+
+  expect(screen.getByText("Couldn't load recent measurements")).toBeOnTheScreen();
+  expect(screen.queryByText("No measurements yet")).toBeNull();
+});
+
 test("a row shows each flag of its record", async () => {
   const flags = { hasDamage: true, needsVerification: true, editedAfterCapture: true };
 
