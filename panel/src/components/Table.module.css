@@ -55,13 +55,19 @@
   text-align: right;
 }
 
+@container (width >= 860px) {
+  .table [data-until="medium"] {
+    display: none;
+  }
+}
+
 @container (width < 860px) {
   .table [data-from="medium"] {
     display: none;
   }
 }
 
-@container (width < 1080px) {
+@container (width < 970px) {
   .table [data-from="wide"] {
     display: none;
   }

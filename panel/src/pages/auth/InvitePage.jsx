@@ -15,6 +15,7 @@ import { QueryContent } from "../../components/QueryContent.jsx";
 import { LoadingRegion, Skeleton } from "../../components/Skeleton.jsx";
 import { useSchemaForm } from "../../components/useSchemaForm.js";
 import { startSession } from "../../session/sessionStore.js";
+import { saveLastWorkspaceId } from "../../workspace/startWorkspace.js";
 import { AuthCard, AuthForm, OrDivider } from "./AuthCard.jsx";
 import { InvalidLinkCard, OpenAppButton, useLinkParams } from "./mailLinks.jsx";
 import { NewPasswordField } from "./NewPasswordField.jsx";
@@ -44,7 +45,8 @@ function SignInForm({ invite, token, onJoin }) {
   const mutation = useMutation({
     mutationFn: async ({ password }) => {
       startSession((await api.logIn({ email: invite.email, password })).token);
-      await api.acceptInvite(invite.id, { token });
+      const workspace = await api.acceptInvite(invite.id, { token });
+      saveLastWorkspaceId(workspace.id);
     },
     onSuccess: onJoin,
   });

@@ -65,7 +65,7 @@ export function BranchChart({ buckets, series, interval, getRecordsPath }) {
     series.map((entry) => ({ ...entry, count: entry.counts[index] })).filter(({ count }) => count > 0);
   return (
     <>
-      <div className={styles.chart} role="img" aria-label={`Bar chart of measurements per branch per ${interval}`}>
+      <div className={styles.chart} role="figure" aria-label={`Bar chart of measurements per branch per ${interval}`}>
         <div className={styles.countAxis}>
           {ticks.map((tick) => (
             <span key={tick}>{formatNumber(tick)}</span>

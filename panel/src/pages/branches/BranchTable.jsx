@@ -19,11 +19,6 @@ function moveFocusWithArrows(event) {
   row?.cells[cell.cellIndex + columnStep]?.querySelector("a")?.focus();
 }
 
-/** The newest days are the interesting ones, so a table that is wider than its card starts at its end. */
-function scrollToEnd(element) {
-  element?.scrollTo({ left: element.scrollWidth });
-}
-
 function BucketHeading({ bucket: { range, label }, interval }) {
   const isMonthStart = interval === "day" && range.fromDate.endsWith("-01");
   const [upperPattern, lowerPattern] = HEADING_PATTERNS[interval];
@@ -70,7 +65,7 @@ export function BranchTable({ buckets, series, interval, getRecordsPath }) {
   const maxCount = Math.max(1, ...series.map(({ counts }) => Math.max(...counts)));
   const rowProps = { buckets, getRecordsPath };
   return (
-    <div key={buckets.length} ref={scrollToEnd} className={styles.scroller}>
+    <div className={styles.scroller}>
       <table className={styles.table} aria-label="Measurements by branch" onKeyDown={moveFocusWithArrows}>
         <thead>
           <tr>

@@ -1,10 +1,14 @@
+/* Right-to-left scrolling starts a table that is wider than its card at its newest days. */
 .scroller {
+  container-type: scroll-state;
+  direction: rtl;
   overflow-x: auto;
   scroll-padding-inline: 170px 80px;
   scrollbar-width: thin;
 }
 
 .table {
+  direction: ltr;
   width: 100%;
   border-spacing: 0;
   font-size: 12px;
@@ -37,7 +41,7 @@
 
 .table a {
   display: block;
-  min-width: 31px;
+  min-width: 26px;
   padding: 0 4px;
   border-radius: var(--radius-hint);
   color: var(--color-text);
@@ -98,4 +102,18 @@
 
 .table tfoot :is(th, td:not(:last-child) a) {
   color: var(--color-muted-text);
+}
+
+@container scroll-state(scrollable: left) {
+  .table tr > :first-child {
+    box-shadow: 10px 0 8px var(--color-surface);
+    border-right: var(--border);
+  }
+}
+
+@container scroll-state(scrollable: right) {
+  .table tr > :last-child {
+    box-shadow: -10px 0 8px var(--color-surface);
+    border-left: var(--border);
+  }
 }

@@ -67,7 +67,7 @@
   outline-offset: -2px;
 }
 
-@container (width < 1040px) {
+@container (width < 960px) {
   .columns {
     grid-template-columns: minmax(0, 1fr);
   }

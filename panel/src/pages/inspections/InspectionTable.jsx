@@ -61,7 +61,7 @@ export function InspectionTable({ inspections, isStale }) {
             Responsible
           </th>
           <th scope="col" data-from="medium" style={{ width: "15cqw" }}>
-            Branch, by
+            Branch
           </th>
           <th scope="col" style={{ width: 126 }}>
             Submitted

@@ -56,8 +56,8 @@ export function InspectionsPage() {
         <SearchFilter placeholder="Shipment reference or notes" {...filterProps} />
         <PeriodFilter period={period} onChange={setFilters} />
         <BranchFilter {...filterProps} />
-        <MemberFilter name="createdBy" label="Inspected by" {...filterProps} />
         <FilterRowBreak />
+        <MemberFilter name="createdBy" label="Inspected by" {...filterProps} />
         {DAMAGE_FILTERS.map(({ valueLabels, ...filter }) => (
           <SelectFilter key={filter.name} options={listOptions(valueLabels)} {...filter} {...filterProps} />
         ))}

@@ -83,7 +83,7 @@ export function MeasurementTable({ measurements, isStale, selectedIds, onSelect,
           <th scope="col">Measurement</th>
           <SortHeader label="Captured" className={styles.timeColumn} {...getSortProps("capturedAt")} />
           <th scope="col" className={styles.branchColumn}>
-            Branch, by
+            Branch
           </th>
           <th scope="col" data-from="medium" className={styles.dimensionsColumn}>
             Dimensions

@@ -36,7 +36,7 @@
   width: max(92px, 8cqw);
 }
 
-@container (width < 860px) {
+@container (width < 1100px) {
   .identity {
     flex-direction: column;
     align-items: stretch;

@@ -84,7 +84,6 @@ export function BranchesCard() {
       title="Branches"
       description="An archived branch keeps its records, and can't be chosen for new ones."
       aside={addButton}
-      className={styles.narrowCard}
     >
       {branches.length === 0 ? (
         <StateMessage

@@ -75,7 +75,7 @@ function FigureCells({ figures, range, maxMeasurementCount }) {
           to={getPath("inspections")}
         />
       </td>
-      <td data-from="medium" data-numeric>
+      <td data-numeric>
         {lastActivityAt ? (
           <Link className={styles.quietLink} to={getPagePath(workspace.id, "activity", { userId })}>
             {formatAge(lastActivityAt, nowMs, workspace.timeZone)}
@@ -91,20 +91,26 @@ function FigureCells({ figures, range, maxMeasurementCount }) {
 function MemberRow({ figures, ...figureProps }) {
   const { user, members, branches } = useWorkspace();
   const member = members.find(({ userId }) => userId === figures.userId);
+  const roleLabel = member ? ROLE_LABELS[member.role] : "Former";
   const defaultBranch = branches.find(({ id }) => id === member?.branchId);
   return (
     <tr>
       <th scope="row">
         <CellText
           leading={<Avatar name={figures.displayName} tone={member ? "primary" : "neutral"} />}
-          detail={member?.email}
+          detail={
+            <>
+              <span data-from="medium">{member?.email}</span>
+              <span data-until="medium">{roleLabel}</span>
+            </>
+          }
         >
           <strong>{figures.displayName}</strong>
           {figures.userId === user.id && <span className={styles.muted}> (you)</span>}
         </CellText>
       </th>
-      <td>
-        {member ? <Badge tone={ROLE_TONES[member.role]}>{ROLE_LABELS[member.role]}</Badge> : <Badge>Former</Badge>}
+      <td data-from="medium">
+        <Badge tone={ROLE_TONES[member?.role]}>{roleLabel}</Badge>
       </td>
       <td data-from="wide">
         <CellText>{defaultBranch?.name ?? <span className={styles.muted}>–</span>}</CellText>
@@ -122,7 +128,7 @@ function MemberTable({ teamFigures, range, isStale }) {
       <thead>
         <tr>
           <th scope="col">Member</th>
-          <th scope="col" style={{ width: "max(88px, 9cqw)" }}>
+          <th scope="col" data-from="medium" style={{ width: "max(88px, 9cqw)" }}>
             Role
           </th>
           <th scope="col" data-from="wide" style={{ width: "12cqw" }}>
@@ -137,7 +143,7 @@ function MemberTable({ teamFigures, range, isStale }) {
           <th scope="col" data-numeric style={{ width: "max(104px, 10cqw)" }}>
             Inspections
           </th>
-          <th scope="col" data-from="medium" data-numeric style={{ width: "max(164px, 14cqw)" }}>
+          <th scope="col" data-numeric style={{ width: "max(118px, 14cqw)" }}>
             Last activity
           </th>
           <th scope="col" style={{ width: 60 }}>

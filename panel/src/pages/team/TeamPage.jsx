@@ -25,10 +25,10 @@ function TabContent({ tab, isCompany }) {
   if (tab === "branches") return <BranchesCard />;
   if (tab === "settings") {
     return (
-      <>
+      <div className={styles.settings}>
         <WorkspaceSettingsCard />
         {isCompany && <WorkspaceExitCard />}
-      </>
+      </div>
     );
   }
   return (

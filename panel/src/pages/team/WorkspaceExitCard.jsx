@@ -12,20 +12,25 @@ import { TextField } from "../../components/Field.jsx";
 import { FormDialog } from "../../components/FormDialog.jsx";
 import { showToast } from "../../components/toastStore.js";
 import { useSchemaForm } from "../../components/useSchemaForm.js";
-import { useRefreshAccount } from "../../session/account.js";
+import { useAccount, useRefreshAccount } from "../../session/account.js";
+import { getPagePath } from "../../workspace/paths.js";
+import { chooseStartWorkspace } from "../../workspace/startWorkspace.js";
 import { useWorkspace } from "../../workspace/workspaceContext.js";
 import styles from "./team.module.css";
 
 /** A mutation after which the user has no access to the open workspace, so the panel moves to another one. */
 function useExitMutation(mutationFn, successMessage) {
+  const { workspaces } = useAccount();
+  const { workspace } = useWorkspace();
   const refreshAccount = useRefreshAccount();
   const navigate = useNavigate();
   return useMutation({
     mutationFn,
-    onSuccess: async () => {
-      await refreshAccount();
-      navigate("/", { replace: true });
+    onSuccess: () => {
+      const nextWorkspace = chooseStartWorkspace(workspaces.filter(({ id }) => id !== workspace.id));
+      navigate(getPagePath(nextWorkspace.id, "branches"), { replace: true });
       showToast(successMessage);
+      refreshAccount();
     },
   });
 }
@@ -90,7 +95,7 @@ export function WorkspaceExitCard() {
   const isOwner = workspace.role === "owner";
   const isLastOwner = isOwner && members.filter(({ role }) => role === "owner").length === 1;
   return (
-    <Card isFlush title={isOwner ? "Leave or delete" : "Leave"} className={styles.narrowCard}>
+    <Card isFlush title={isOwner ? "Leave or delete" : "Leave"}>
       <ul className={styles.rows}>
         <ExitRow
           title="Leave this workspace"

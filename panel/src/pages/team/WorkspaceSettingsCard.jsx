@@ -68,11 +68,7 @@ export function WorkspaceSettingsCard() {
     successMessage: "Settings saved",
   });
   return (
-    <Card
-      title="Workspace settings"
-      description="These apply to everyone in the workspace."
-      className={styles.narrowCard}
-    >
+    <Card title="Workspace settings" description="These apply to everyone in the workspace.">
       <form
         className={styles.settingsForm}
         noValidate

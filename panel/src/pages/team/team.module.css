@@ -67,8 +67,16 @@
   display: grid;
 }
 
-.narrowCard {
-  max-width: 820px;
+.settings {
+  display: grid;
+  align-items: start;
+  gap: var(--page-gap);
+}
+
+@media (width >= 1280px) {
+  .settings {
+    grid-template-columns: 3fr 2fr;
+  }
 }
 
 .rows > li {
