@@ -7,18 +7,18 @@ from random import Random
 from typing import Any
 from uuid import uuid4
 
-from sqlalchemy.orm import Session
-
 from cubemark.inspections.schemas import DamageItemInput, InspectionCreate
 from cubemark.inspections.submission import submit_inspection
-from cubemark.measurements.creation import create_measurement
+from cubemark.measurements.creation import prepare_measurement
 from cubemark.measurements.editing import EditConflictError, update_measurement
-from cubemark.measurements.schemas import MeasurementCreate, MeasurementResponse, MeasurementUpdate
+from cubemark.measurements.schemas import MeasurementCreate, MeasurementUpdate
 from cubemark.media.schemas import PhotoInput
 from cubemark.models.inspections import Inspection, ResponsibleParty, Severity
+from cubemark.models.measurements import Measurement
 from cubemark.models.workspaces import Membership
 from dev.server.seed.loads import Load, generate_values
 from dev.server.seed.media import MediaKeys
+from dev.server.seed.timeline import Timeline
 
 DAMAGE_NOTES = {
     "crushed": "Top corner crushed, and the board has split along the fold.",
@@ -31,11 +31,11 @@ INSPECTION_NOTES = [None, "Found on unloading. The driver signed the delivery no
 
 @dataclass(frozen=True)
 class Actions:
-    session: Session
+    timeline: Timeline
     random: Random
     media: MediaKeys
 
-    def measure_load(self, operator: Membership, load: Load, at: datetime) -> MeasurementResponse:
+    def measure_load(self, operator: Membership, load: Load, at: datetime) -> Measurement:
         values = generate_values(self.random, load)
         [photo_count] = self.random.choices([0, 1, 2], [30, 40, 30])
         request = MeasurementCreate(
@@ -46,16 +46,16 @@ class Actions:
             photos=[PhotoInput(file_key=key, taken_at=at) for key in self.media.photos[load][:photo_count]],
             captured_at=at,
         )
-        return create_measurement(self.session, operator.user, request)[0]
+        pending = prepare_measurement(self.timeline.session, operator, request)
+        self.timeline.queue_measurement(pending)
+        return pending.measurement
 
-    def edit_measurement(
-        self, editor: Membership, measurement: MeasurementResponse, at: datetime, **values: Any
-    ) -> None:
+    def edit_measurement(self, editor: Membership, measurement: Measurement, at: datetime, **values: Any) -> None:
         request = MeasurementUpdate(change_id=uuid4(), updated_at=at, **values)
-        with suppress(EditConflictError):
-            update_measurement(self.session, editor.user, measurement.id, request)
+        with self.timeline.simulate_time(at) as session, suppress(EditConflictError):
+            update_measurement(session, editor.user, measurement.id, request)
 
-    def report_damage(self, operator: Membership, measurement: MeasurementResponse, at: datetime) -> Inspection:
+    def report_damage(self, operator: Membership, measurement: Measurement, at: datetime) -> Inspection:
         damage_types = self.random.sample(list(DAMAGE_NOTES), self.random.choice([1, 1, 2]))
         request = InspectionCreate(
             workspace_id=operator.workspace_id,
@@ -66,7 +66,8 @@ class Actions:
             submitted_at=at,
             items=[self._describe_damage(damage_type, at) for damage_type in damage_types],
         )
-        return submit_inspection(self.session, operator, request)[0]
+        with self.timeline.simulate_time(at) as session:
+            return submit_inspection(session, operator, request)[0]
 
     def correct_report(self, author: Membership, report: Inspection, at: datetime) -> None:
         items = [
@@ -83,7 +84,8 @@ class Actions:
             submitted_at=at,
             items=items,
         )
-        submit_inspection(self.session, author, request)
+        with self.timeline.simulate_time(at) as session:
+            submit_inspection(session, author, request)
 
     def _describe_damage(self, damage_type: str, submitted_at: datetime) -> DamageItemInput:
         photos = [

@@ -16,6 +16,7 @@ from dev.server.seed.actions import Actions
 from dev.server.seed.company import TEST_LOGINS, create_company
 from dev.server.seed.history import simulate_history
 from dev.server.seed.media import upload_media
+from dev.server.seed.timeline import Timeline
 
 
 def seed_database(context: AppContext) -> None:
@@ -28,7 +29,7 @@ def seed_database(context: AppContext) -> None:
             return
         company = create_company(session, context.settings)
         media = upload_media(session, context.media_storage, company.workspace_id)
-        simulate_history(Actions(session, Random(0), media), company)
+        simulate_history(Actions(Timeline(session), Random(0), media), company)
 
 
 def restore_missing_media(context: AppContext, session: Session, user_ids: Sequence[UUID]) -> None:

@@ -1,14 +1,11 @@
 """Sixty days of the company's work, up to now."""
 
 from collections.abc import Iterator
+from dataclasses import dataclass
 from datetime import UTC, datetime, time, timedelta
 from decimal import Decimal
 from random import Random
-from typing import Any
 from zoneinfo import ZoneInfo
-
-from sqlalchemy import event
-from sqlalchemy.orm import Session
 
 from cubemark.clock import get_utc_now
 from cubemark.invites.schemas import InviteCreate
@@ -16,8 +13,6 @@ from cubemark.invites.service import create_invite
 from cubemark.measurements.editing import delete_measurement
 from cubemark.measurements.schemas import ChangeMetadata
 from cubemark.members.service import change_role
-from cubemark.models.activity import ActivityEvent
-from cubemark.models.inspections import Inspection
 from cubemark.models.workspaces import Role
 from dev.server.seed.actions import Actions
 from dev.server.seed.company import TIME_ZONE, Company
@@ -31,40 +26,25 @@ INVITED_EMAIL = "operator-g@example.com"
 RECENT_EVENTS_DURATION = timedelta(minutes=60)
 
 
+@dataclass
 class SimulatedClock:
-    """Gives new events and reports the simulated time of receipt, which no request can set."""
-
-    def __init__(self, session: Session, start_time: datetime) -> None:
-        self.now = start_time
-        self._session = session
-        event.listen(session, "before_flush", self._set_times_of_receipt)
-
-    def advance_to(self, now: datetime) -> datetime:
-        self._session.flush()
-        self.now = now
-        return now
+    now: datetime
 
     def advance_by(self, minutes: float) -> datetime:
-        return self.advance_to(self.now + timedelta(minutes=minutes))
-
-    def _set_times_of_receipt(self, *_: Any) -> None:
-        for row in self._session.new:
-            if isinstance(row, ActivityEvent):
-                row.at = self.now
-            elif isinstance(row, Inspection):
-                row.received_at = self.now
+        self.now += timedelta(minutes=minutes)
+        return self.now
 
 
 def simulate_history(actions: Actions, company: Company) -> None:
     recent_start = get_utc_now().replace(microsecond=0) - RECENT_EVENTS_DURATION
     capture_times = [at for at in generate_capture_times(actions.random, recent_start) if at < recent_start]
-    clock = SimulatedClock(actions.session, capture_times[0])
+    clock = SimulatedClock(capture_times[0])
     for captured_at in capture_times:
-        clock.advance_to(max(captured_at, clock.now))
+        clock.now = max(captured_at, clock.now)
         simulate_routine_work(actions, company, clock)
-    clock.advance_to(max(recent_start, clock.now))
+    clock.now = max(recent_start, clock.now)
     simulate_recent_events(actions, company, clock)
-    actions.session.flush()
+    actions.timeline.store_queued_measurements()
 
 
 def generate_capture_times(random: Random, end_time: datetime) -> Iterator[datetime]:
@@ -97,15 +77,18 @@ def simulate_routine_work(actions: Actions, company: Company, clock: SimulatedCl
 
 def simulate_recent_events(actions: Actions, company: Company, clock: SimulatedClock) -> None:
     """Add one of each rare kind of event, so that the first page of the feed shows them all."""
-    session, admin = actions.session, company.admin
+    timeline, admin = actions.timeline, company.admin
     operator_a, operator_b, operator_c, operator_d, operator_e, _ = company.operators
 
     duplicate = actions.measure_load(operator_d, LARGE_CARTON, clock.advance_by(minutes=1))
-    delete_measurement(session, operator_d.user, duplicate.id, ChangeMetadata(updated_at=clock.advance_by(minutes=2)))
-    clock.advance_by(minutes=3)
-    change_role(session, admin, operator_e, Role.ADMIN)
-    clock.advance_by(minutes=2)
-    create_invite(session, admin, InviteCreate(workspace_id=admin.workspace_id, email=INVITED_EMAIL, role=Role.MEMBER))
+    with timeline.simulate_time(clock.advance_by(minutes=2)) as session:
+        delete_measurement(session, operator_d.user, duplicate.id, ChangeMetadata(updated_at=clock.now))
+    with timeline.simulate_time(clock.advance_by(minutes=3)) as session:
+        change_role(session, admin, operator_e, Role.ADMIN)
+    with timeline.simulate_time(clock.advance_by(minutes=2)) as session:
+        create_invite(
+            session, admin, InviteCreate(workspace_id=admin.workspace_id, email=INVITED_EMAIL, role=Role.MEMBER)
+        )
 
     disputed = actions.measure_load(operator_c, LARGE_CARTON, clock.advance_by(minutes=4))
     offline_edit_time = clock.advance_by(minutes=2)
