@@ -16,8 +16,8 @@ def get_account(user: CurrentUser) -> UserResponse:
 
 
 @router.patch("")
-def update_account(body: UserUpdate, user: CurrentUser) -> UserResponse:
-    service.update_user(user, body)
+def update_account(body: UserUpdate, session: DatabaseSession, user: CurrentUser) -> UserResponse:
+    service.update_user(service.lock_user(session, user), body)
     return UserResponse.model_validate(user)
 
 

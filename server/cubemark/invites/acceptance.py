@@ -8,10 +8,10 @@ from sqlalchemy.orm import Session, joinedload
 from cubemark.auth.credentials import CredentialVerifier, InvalidLinkError
 from cubemark.clock import get_utc_now
 from cubemark.errors import ForbiddenError, GoneError, NotFoundError
-from cubemark.invites.schemas import InviteAcceptance
+from cubemark.invites.schemas import InviteAcceptance, InvitePreviewResponse
 from cubemark.invites.service import IS_OPEN, lock_open_invite
 from cubemark.models.accounts import User
-from cubemark.models.workspaces import Invite, InviteStatus, Membership
+from cubemark.models.workspaces import Invite, InviteStatus, Membership, Workspace
 from cubemark.workspaces.sequence import advance_sequence
 
 
@@ -36,6 +36,14 @@ def verify_invite_token(verifier: CredentialVerifier, token: str) -> Invite:
     if invite.status is not InviteStatus.PENDING:
         raise InvalidLinkError
     return invite
+
+
+def preview_invite(session: Session, verifier: CredentialVerifier, token: str) -> InvitePreviewResponse:
+    invite = verify_invite_token(verifier, token)
+    workspace = session.get(Workspace, invite.workspace_id)
+    if workspace is None:  # Deleted since the invite was read.
+        raise InvalidLinkError
+    return InvitePreviewResponse(id=invite.id, workspace_name=workspace.name, role=invite.role, email=invite.email)
 
 
 def verify_own_invite_token(verifier: CredentialVerifier, token: str, email: str) -> Invite:

@@ -27,12 +27,9 @@ router = APIRouter(prefix="/invites", tags=["invites"])
 
 
 @public_router.post("/preview")
-def preview_invite(body: InvitePreviewRequest, verifier: Verifier) -> InvitePreviewResponse:
+def preview_invite(body: InvitePreviewRequest, session: DatabaseSession, verifier: Verifier) -> InvitePreviewResponse:
     """Describe the invite of a mailed link, without consuming the link."""
-    invite = acceptance.verify_invite_token(verifier, body.token)
-    return InvitePreviewResponse(
-        id=invite.id, workspace_name=invite.workspace.name, role=invite.role, email=invite.email
-    )
+    return acceptance.preview_invite(session, verifier, body.token)
 
 
 @router.get("")

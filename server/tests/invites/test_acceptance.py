@@ -2,6 +2,7 @@ import pytest
 
 from cubemark.auth.credentials import MAX_CODE_ATTEMPT_COUNT
 from cubemark.clock import get_utc_now
+from cubemark.invites import acceptance
 from cubemark.models.workspaces import Invite
 from tests.support.concurrency import run_concurrently
 from tests.support.factories import (
@@ -123,6 +124,15 @@ def test_concurrent_acceptances_add_one_membership(invite, mail, unverified_user
 
     assert sorted(response.status_code // 100 for response in responses) == [2, 4]
     assert list_company_roles(unverified_user) == ["viewer"]
+
+
+def test_preview_during_the_deletion_of_the_workspace_is_refused(client, team, mail, monkeypatch):
+    def delete_workspace(invite):
+        team.owner.delete(f"/workspaces/{team.workspace_id}", params={"confirmName": "Test Freight"})
+
+    monkeypatch.setattr(acceptance, "check_unexpired", delete_workspace)
+
+    assert read_error(client.post("/invites/preview", json={"token": mail.token})) == (400, "invalid_link")
 
 
 def test_preview_describes_the_invite_and_consumes_nothing(client, invite, mail, unverified_user):
