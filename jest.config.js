@@ -17,6 +17,8 @@ function createProject(platform, testMatch) {
     preset: `jest-expo/${platform}`,
     roots: ["<rootDir>/app"],
     testMatch,
+    // A global lookup is slow in Jest's sandbox, and the depth simulator makes millions of them.
+    sandboxInjectedGlobals: ["Math", "Infinity"],
     setupFiles: ["react-native-gesture-handler/jestSetup"],
     // Metro imports three's ES module. Its CommonJS entry only prints a deprecation warning and forwards to that.
     moduleNameMapper: { "^three$": fileURLToPath(import.meta.resolve("three")) },
