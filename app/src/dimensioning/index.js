@@ -26,11 +26,12 @@
  * Corner tapping:
  *   snapCornerPoint(frame, ray, "base" | "height") -> CornerPoint | null
  *     Snaps to a nearby fitted corner or top face (isSnapped). Otherwise a base point lies on the floor plane and a
- *     height point on the surface. It costs about as much as addFrame.
+ *     height point on the surface. It costs one to four times as much as addFrame.
  *   fitBoxToCorners([three base CornerPoints in any order], heightCornerPoint) -> Estimate
  *   extractPointCloud(frames, box, maxPointCount) -> Float32Array, like getPointCloud
  */
-export { fitBoxToCorners, snapCornerPoint } from "./cornerTapping.js";
+export { fitBoxToCorners } from "./corners/cornerFit.js";
+export { snapCornerPoint } from "./corners/cornerSnapping.js";
 export { createDimensioner } from "./dimensioner.js";
 export { getBoxCorners } from "./geometry/box.js";
 export { pickSurfacePoint } from "./picking.js";

@@ -5,6 +5,8 @@ export const MIN_OBJECT_HEIGHT_M = 0.015;
 
 const MIN_NORMAL_Y = 0.9;
 const MIN_INLIER_COUNT = 12;
+// About a fifth of the overview.
+const MIN_FLOOR_SURFEL_COUNT = 200;
 const MAX_PLANE_COUNT = 4;
 const MAX_SLOPE = 0.1;
 const HEIGHT_BIN_M = 0.015;
@@ -71,9 +73,9 @@ export function findSupportPlanes(overview, target) {
   );
 }
 
-/** Whether `target` lies on a level surface of `overview`, as on a bare floor. */
+/** Whether `target` lies on a wide level surface of `overview`, as on a bare floor. */
 export function isOnLevelSurface(overview, target) {
   const levelSurfels = overview.filter((surfel) => surfel.normalY >= MIN_NORMAL_Y);
   const plane = { ...target, slopeX: 0, slopeZ: 0 };
-  return selectPlaneInliers(levelSurfels, plane, PLANE_THICKNESS_M).length >= MIN_INLIER_COUNT;
+  return selectPlaneInliers(levelSurfels, plane, PLANE_THICKNESS_M).length >= MIN_FLOOR_SURFEL_COUNT;
 }

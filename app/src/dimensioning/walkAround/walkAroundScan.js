@@ -10,9 +10,10 @@ import { continuesAtLowConfidence } from "./unreliableEdge.js";
 
 // `maxDepthSlope` is the depth change, in pixel sizes, that separates two adjacent pixels. Pallets stand close to their
 // neighbours and need a strict value; thin protrusions are mostly smear and need a lenient one.
+// `minSigmaM` covers the erosion of tips and deck edges, which is the same in every view and so never shows as scatter.
 const MODE_SETTINGS = {
-  irregular: { allowsTable: true, hasProtrusions: true, maxDepthSlope: 4 },
-  pallet: { allowsTable: false, hasProtrusions: false, maxDepthSlope: 2.5 },
+  irregular: { allowsTable: true, hasProtrusions: true, maxDepthSlope: 4, minSigmaM: 0.006 },
+  pallet: { allowsTable: false, hasProtrusions: false, maxDepthSlope: 2.5, minSigmaM: 0.0075 },
 };
 const SECTOR_COUNT = 24;
 const MIN_LOCKED_VIEW_COUNT = 2;
@@ -39,7 +40,7 @@ function measureOutlines(outlines, support, settings) {
     rectangle,
     heightM,
     support,
-    sigmaM: isBounded ? sigmaM : null,
+    sigmaM: isBounded ? Math.max(sigmaM, settings.minSigmaM) : null,
     reason: isBounded ? null : REASONS.WALK_AROUND,
     pendingReason: isCovered ? null : REASONS.WALK_AROUND,
     isLocked: outlines.length >= MIN_LOCKED_VIEW_COUNT,
