@@ -86,6 +86,14 @@ test("corner tapping", async ({ page, saveScreenshot }) => {
   await saveScreenshot("live-corners");
 });
 
+for (const startStatus of ["starting", "installing", "paused"]) {
+  test(`a sensor that is ${startStatus}`, async ({ page, saveScreenshot }) => {
+    await signInToApp(page, await createAccount(), { previewOptions: { startStatus } });
+    await openLiveMeasure(page);
+    await saveScreenshot(`live-${startStatus}`);
+  });
+}
+
 test("imperial units, weak results and sensor faults", async ({ page, saveScreenshot }) => {
   const { owner, workspace } = await createCompany({ unitSystem: "imperial" });
   await signInToApp(page, owner, { workspace, previewOptions: { depthSensor: "fixed" } });

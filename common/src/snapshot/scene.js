@@ -27,7 +27,7 @@ const ZOOM_RANGE = [0.6, 3];
 const BASE_COLOR = new Color(TONES.violet.bright);
 const TOP_COLOR = new Color("#4FD8F0");
 const OUTLINE_OPACITY = 0.3;
-const POINT_OPACITY = 0.7;
+const POINT_OPACITY = 0.85;
 // Sizes relative to the radius of the box's bounding sphere, so that a parcel and a pallet look alike.
 const POINT_SIZE_RATIO = 0.032;
 const EDGE_LAYERS = [

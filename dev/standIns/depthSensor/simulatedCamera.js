@@ -21,7 +21,8 @@ function throwOnFault(stage) {
  * `createDepthFrame(scene, cameraToWorld, timestampMs)` and `createDimensioner({mode})` supply the measuring.
  *
  * Preview options: `depthSensor=none`; `tracking`, any of the sensor's tracking values, such as `excessiveMotion` or
- * `interrupted`; `sensorFault=start|frame|picture`; `cameraMotion=still`.
+ * `interrupted`; `sensorFault=start|frame|picture`; `startStatus=installing|unsupported`; `cameraMotion=still`,
+ * which repeats one frame.
  */
 export function createSimulatedCamera({ createDepthFrame, createDimensioner }) {
   const store = createStore(() => ({ scene: PREVIEW_SCENES.box, cameraToWorld: null }));
@@ -52,7 +53,7 @@ export function createSimulatedCamera({ createDepthFrame, createDimensioner }) {
     throwOnFault("start");
     isRunning = true;
     resetOrigin(store.getState().scene);
-    return "started";
+    return getPreviewOptions().startStatus ?? "started";
   }
 
   async function readFrame() {
@@ -66,10 +67,8 @@ export function createSimulatedCamera({ createDepthFrame, createDimensioner }) {
     const motionTimeMs = cameraMotion === "still" ? 0 : timestampMs;
     const cameraToWorld = getCameraPose(scene, motionTimeMs);
     const reportedPose = applyTrackingError(scene, cameraToWorld, motionTimeMs);
-    const depthFrame =
-      frameIndex % FRAMES_PER_DEPTH_FRAME === 0
-        ? { ...createDepthFrame(scene, cameraToWorld, timestampMs), cameraToWorld: reportedPose }
-        : null;
+    const hasDepth = frameIndex % FRAMES_PER_DEPTH_FRAME === 0;
+    const depthFrame = hasDepth ? { ...createDepthFrame(scene, cameraToWorld, motionTimeMs), timestampMs } : null;
     store.setState({ cameraToWorld });
     return { tracking, originId, worldToClip: createWorldToClip(reportedPose, Dimensions.get("window")), depthFrame };
   }

@@ -77,12 +77,12 @@ export function LiveCamera({ mode, onChangeMode }) {
             onShowHelp={() => setIsHelpVisible(true)}
           />
           {isMeasuring && <GuidanceLine scan={scan} />}
+          {isMeasuring && mode !== "box" && <SideCoverage scan={scan} />}
         </View>
         {isMeasuring ? (
           <>
             <View onLayout={handleFreeAreaLayout} style={styles.freeArea} />
             <View style={styles.bottomControls}>
-              {mode !== "box" && <SideCoverage scan={scan} />}
               <ResultPanel
                 scan={scan}
                 mode={mode}
@@ -107,7 +107,7 @@ const styles = StyleSheet.create({
   touchBlocker: { ...StyleSheet.absoluteFill, pointerEvents: "box-only" },
   controls: { flex: 1, pointerEvents: "box-none" },
   scrim: { backgroundColor: colors.scrim },
-  topControls: { gap: spacing.md, paddingHorizontal: spacing.lg, pointerEvents: "box-none" },
+  topControls: { gap: spacing.sm, paddingHorizontal: spacing.lg, pointerEvents: "box-none" },
   freeArea: { flex: 1, pointerEvents: "none" },
   bottomControls: {
     width: "100%",

@@ -8,7 +8,7 @@ import { colors, radii, scaleSize, spacing, tones } from "../../../theme/index.j
 import { Segment } from "../overlay/shapes.js";
 import { getCameraPosition } from "../scan/projection.js";
 
-const MIN_SEEN_COVERAGE = 0.9;
+const MIN_SEEN_COVERAGE = 0.5;
 const MAP_SIZE = scaleSize(30);
 // In the map's own units, which run from -10 to 10 with the operator at the bottom.
 const FOOTPRINT_RADIUS = 6.5;
@@ -54,7 +54,7 @@ export function SideCoverage({ scan }) {
 
 const styles = StyleSheet.create({
   chip: {
-    alignSelf: "flex-start",
+    alignSelf: "center",
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,
