@@ -3,13 +3,12 @@ import { disconnectApi, getVisibleText, reconnectApi, signInToApp } from "../sup
 import { expect, test } from "../support/fixtures.js";
 import {
   downloadCsvRows,
+  editActualWeight,
   getButton,
-  getField,
   getFigure,
   getHeading,
   getRow,
   saveManualMeasurement,
-  saveReview,
   signInWithoutSensor,
   waitForStoredMeasurements,
 } from "../support/measurementScreens.js";
@@ -118,10 +117,7 @@ test("the operator is told when their offline edit loses, and finds it in the hi
   const { id } = await createMeasurement(member, workspace, { reference: "PO-1" });
   await getRow(page, "PO-1").click();
   await disconnectApi(page);
-  await getButton(page, "Edit").click();
-  await getField(page, "Actual weight").fill("15");
-  await saveReview(page);
-  await getButton(page, "Back").click();
+  await editActualWeight(page, "15");
 
   await owner.api.updateMeasurement(id, { actualWeightKg: 20 });
   await reconnectApi(page);

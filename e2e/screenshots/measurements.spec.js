@@ -5,6 +5,7 @@ import { disconnectApi, getVisibleText, reconnectApi, setPreviewOptions, signInT
 import { test } from "../support/fixtures.js";
 import { captureWhenGood, openLiveMeasure } from "../support/liveMeasure.js";
 import {
+  editActualWeight,
   fillDimensions,
   getButton,
   getField,
@@ -190,10 +191,7 @@ test("offline, refused and lost work", async ({ page, saveScreenshot }) => {
   await signInWithoutSensor(page, member, workspace);
   await getRow(page, "PO-48208").click();
   await disconnectApi(page);
-  await getButton(page, "Edit").click();
-  await getField(page, "Actual weight").fill("15");
-  await saveReview(page);
-  await getButton(page, "Back").click();
+  await editActualWeight(page, "15");
   await owner.api.updateMeasurement(id, { actualWeightKg: 20 });
   await reconnectApi(page);
   await getButton(page, "View record").click();

@@ -60,6 +60,14 @@ export async function saveManualMeasurement(page, reference) {
   await getButton(page, "Back").click();
 }
 
+/** Changes the actual weight from Measurement Detail, and goes back to the screen below it. */
+export async function editActualWeight(page, weightText) {
+  await getButton(page, "Edit").click();
+  await getField(page, "Actual weight").fill(weightText);
+  await saveReview(page);
+  await getButton(page, "Back").click();
+}
+
 /** Opens the scanner with the button `buttonName` and shows `barcode` to it. */
 export async function scanBarcode(page, barcode, { barcodeType = "code128", buttonName = "Scan barcode" } = {}) {
   await setPreviewOptions(page, { barcode, barcodeType });
