@@ -14,8 +14,8 @@ from cubemark.models.workspaces import Invite, InviteStatus, Membership, Workspa
 from cubemark.workspaces.sequence import advance_sequence
 from cubemark.workspaces.service import delete_workspace, list_memberships
 
-# Phones cache only recent records, and read older ones from the server.
-MAX_REPUBLISHED_RECORD_COUNT = 1000
+# Phones cache at most this many records of a workspace, and read older ones from the server.
+MAX_REPUBLISHED_RECORD_COUNT = 2000
 
 
 def delete_account(session: Session, user: User) -> None:
