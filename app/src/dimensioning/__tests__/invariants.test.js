@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { createCamera, createScene, renderScan } from "../../../../dev/simulator/index.js";
 import { rotateAboutY } from "../../../../dev/simulator/primitives.js";
 import { createRandom } from "../../../../dev/simulator/random.js";

@@ -24,6 +24,10 @@ const LAST_DEPARTURE_STEP = 14;
 // Smear reaches about four pixels to either side of an edge, so the background is read beyond that.
 const BACKGROUND_OFFSET_STEPS = 6;
 const BACKGROUND_STEP_COUNT = 4;
+const MAX_STEP_LENGTH = BACKGROUND_OFFSET_STEPS + BACKGROUND_STEP_COUNT;
+// A step that is at least this deep, and whose rise has slowed to this share, has reached a ledge.
+const MIN_LEDGE_DEPTH_M = 0.03;
+const LEDGE_RISE_SHARE = 0.7;
 const FOREGROUND_OFFSET_STEPS = 4;
 const FOREGROUND_STEP_COUNT = 3;
 // Across a step this high, low confidence is normal and the readings still tell foreground from background.
@@ -153,6 +157,26 @@ function getStepHeight(line, departure, planeDepth, peakM) {
   return Math.abs(heightM - peakM) < peakM / 2 ? heightM : peakM;
 }
 
+/** Follows the profile from `departure` up to a hole or a second step, such as the edge of the table under a box. */
+function readFirstStep(readSample, departure) {
+  const step = { count: 0, peakM: 0, isConfident: true };
+  let previousM = 0;
+  let previousRiseM = 0;
+  let steepestRiseM = 0;
+  for (; step.count < MAX_STEP_LENGTH && hasReading(readSample(departure + step.count)); step.count++) {
+    const { residual, isConfident } = readSample(departure + step.count);
+    const riseM = residual - previousM;
+    const hasLevelledOff = previousM > MIN_LEDGE_DEPTH_M && previousRiseM < LEDGE_RISE_SHARE * steepestRiseM;
+    if (hasLevelledOff && riseM > previousRiseM + MIN_LEDGE_DEPTH_M) break;
+    step.peakM = Math.max(step.peakM, residual);
+    step.isConfident = step.isConfident && isConfident;
+    steepestRiseM = Math.max(steepestRiseM, riseM);
+    previousRiseM = riseM;
+    previousM = residual;
+  }
+  return step;
+}
+
 /**
  * Returns { kind }, and for a located edge its `position` in steps and the `depthRatio` of the measured point to the
  * plane there. `maxFaceDropM` limits how far down a visible face the edge is taken, and is null for a hidden face.
@@ -162,17 +186,9 @@ export function locateEdge(readSample, maxFaceDropM) {
   if (kind) return { kind };
   if (departure > lastOnPlane + 1) return locateHoleEdge(readSample, lastOnPlane, departure);
 
-  const maxCount = BACKGROUND_OFFSET_STEPS + BACKGROUND_STEP_COUNT;
-  let count = 0;
-  let peakM = 0;
-  let isConfident = true;
-  for (; count < maxCount && hasReading(readSample(departure + count)); count++) {
-    const sample = readSample(departure + count);
-    if (sample.residual > peakM) peakM = sample.residual;
-    if (!sample.isConfident) isConfident = false;
-  }
+  const { count, peakM, isConfident } = readFirstStep(readSample, departure);
   if (peakM < SHARP_STEP_M && !isConfident) return UNKNOWN_EDGE;
-  const line = maxFaceDropM === null && count === maxCount ? fitBackground(readSample, departure) : null;
+  const line = maxFaceDropM === null && count === MAX_STEP_LENGTH ? fitBackground(readSample, departure) : null;
   if (line && isWallAhead(line, departure)) return locateCrease(readSample, departure, line);
   const { residual, planeDepth } = readSample(departure);
   if (residual < 0) return UNKNOWN_EDGE;

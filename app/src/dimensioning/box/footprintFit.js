@@ -7,6 +7,7 @@ import { collectCornerEvidence, collectFaceEvidence, collectTopEdgeEvidence } fr
 const COARSE_PROBE_COUNT = 7;
 const FINE_PROBE_COUNT = 13;
 const MIN_STRAIGHT_SHARE = 0.7;
+const AGREEMENT_SIGMAS = 4;
 const MAX_PASS_COUNT = 3;
 const SETTLED_SHIFT_M = 0.01;
 // Errors along one side are correlated, so this share of its scatter does not average out.
@@ -55,12 +56,12 @@ function collectBestEvidence(context, side) {
   const faceEvidence = collectFaceEvidence(context, side, FINE_PROBE_COUNT);
   if (faceEvidence) return checkStraightness(side, faceEvidence);
   const topEvidence = checkStraightness(side, collectTopEdgeEvidence(context, side, FINE_PROBE_COUNT));
-  const cornerEvidence = topEvidence.reason ? null : collectCornerEvidence(context, side);
-  if (cornerEvidence === null || cornerEvidence.sigmaM >= topEvidence.sigmaM) return topEvidence;
+  const cornerEvidence = topEvidence.reason ? null : collectCornerEvidence(context, side, topEvidence.sigmaM);
+  if (cornerEvidence === null) return topEvidence;
   const getMedianOffset = ({ points }) => computeMedian(points.map((point) => getSideOffset(side, point)));
+  const differenceM = Math.abs(getMedianOffset(cornerEvidence) - getMedianOffset(topEvidence));
   const straightEvidence = checkStraightness(side, cornerEvidence);
-  const isAgreeing =
-    Math.abs(getMedianOffset(cornerEvidence) - getMedianOffset(topEvidence)) < 2 * topEvidence.toleranceM;
+  const isAgreeing = differenceM < topEvidence.toleranceM + AGREEMENT_SIGMAS * topEvidence.sigmaM;
   return isAgreeing && !straightEvidence.reason ? straightEvidence : topEvidence;
 }
 

@@ -24,7 +24,7 @@ const MIN_RAGGED_SHARE = 0.25;
 // Beyond this the top is seen edge-on, and its far edge says nothing about the size.
 const MAX_EDGE_STEP_M = 0.08;
 // An upright edge replaces the top edge only when it resolves the side this much more finely.
-const MAX_CORNER_STEP_RATIO = 0.8;
+const MAX_CORNER_SIGMA_RATIO = 0.85;
 const CORNER_PROBE_HEIGHT_SHARES = [0.35, 0.42, 0.49, 0.56, 0.63, 0.7, 0.77];
 
 const MIN_FACE_HEIGHT_PX = 6;
@@ -48,6 +48,10 @@ const EDGE_SIGMAS_PX = { [EDGE_KINDS.STEP]: 0.25, [EDGE_KINDS.WALL]: 0.6, [EDGE_
 const EDGE_QUANTIZATION_PX = 0.35;
 const EDGE_TOLERANCE = { meters: 0.004, pixels: 1.2 };
 const FACE_TOLERANCE = { meters: 0.006, pixels: 0.7 };
+
+function getEdgeSigma(kind, stepM) {
+  return Math.hypot(MIN_SIGMA_M, EDGE_SIGMAS_PX[kind] * stepM);
+}
 
 /** The variance of the sensor's smear in squared pixels, measured on the top edge of the most visible face. */
 function measureSmear({ camera, top, sides }) {
@@ -84,7 +88,7 @@ function summarizeProbes(context, side, probes, stepM) {
     if (points.length < minCount) continue;
     return {
       points,
-      sigmaM: Math.hypot(MIN_SIGMA_M, EDGE_SIGMAS_PX[kind] * stepM),
+      sigmaM: getEdgeSigma(kind, stepM),
       toleranceM: EDGE_TOLERANCE.meters + EDGE_TOLERANCE.pixels * stepM,
       quantizationM: EDGE_QUANTIZATION_PX * stepM,
       isRagged: points.filter(({ bordersHole }) => bordersHole).length >= MIN_RAGGED_SHARE * points.length,
@@ -103,8 +107,8 @@ export function collectTopEdgeEvidence(context, side, probeCount) {
   return summarizeProbes(context, side, probes, stepM);
 }
 
-/** Locates a hidden `side` from the end of an adjacent visible face, or returns null when that is no more precise. */
-export function collectCornerEvidence(context, side) {
+/** Locates a hidden `side` from the end of an adjacent visible face, or returns null when that cannot beat `topSigmaM`. */
+export function collectCornerEvidence(context, side, topSigmaM) {
   const { camera, top, sides } = context;
   const faceSide = sides.find(
     (other) => isAdjacentSide(side, other) && getFaceHeightPx(camera, other, top.y) >= MIN_TALL_FACE_PX,
@@ -112,12 +116,12 @@ export function collectCornerEvidence(context, side) {
   if (!faceSide || isFaceVisible(camera, side)) return null;
   const along = getSidePosition(side, faceSide);
   const stepM = getCornerStep(camera, side, along, top.y);
-  if (!(stepM < MAX_CORNER_STEP_RATIO * getTopEdgeStep(camera, side, top.y))) return null;
+  if (!(getEdgeSigma(EDGE_KINDS.STEP, stepM) < MAX_CORNER_SIGMA_RATIO * topSigmaM)) return null;
   const probes = CORNER_PROBE_HEIGHT_SHARES.map((share) =>
     probeCorner(camera, top, { side, faceSide, along, y: share * top.y, stepM }),
   );
   const evidence = summarizeProbes(context, side, probes, stepM);
-  return evidence.reason ? null : evidence;
+  return evidence.sigmaM < topSigmaM ? evidence : null;
 }
 
 /** Locates `side` from points on its face, or returns null when too little of the face is in view. */
