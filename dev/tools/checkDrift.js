@@ -16,7 +16,7 @@ function checkMigrations() {
   const variables = { DATABASE_URL: getDatabaseUrl(`cubemark_drift_${randomUUID().slice(0, 8)}`) };
   runPythonModule(["dev.server.database", "create"], variables);
   try {
-    runPythonModule(["alembic", "--config", "server/alembic.ini", "check"], variables);
+    runPythonModule(["alembic", "--config", "server/pyproject.toml", "check"], variables);
   } finally {
     runPythonModule(["dev.server.database", "drop"], variables);
   }
