@@ -93,7 +93,7 @@ export function probeTopEdge(camera, top, probe) {
   const edge = locateEdge(createTopProfile(camera, top, probe), maxFaceDropM);
   if (edge.position === undefined) return edge;
   // Part of the way down the step, the ray meets a visible face itself; otherwise it grazes the top edge.
-  const ratio = isVisible ? edge.depthRatio : 1;
+  const ratio = isVisible || edge.bordersHole ? edge.depthRatio : 1;
   const point = getSidePoint(side, along, edge.position * stepM, 0);
   const { x, z } = camera.position;
   edge.x = x + ratio * (point.x - x);

@@ -142,7 +142,9 @@ function locateHoleEdge(readSample, lastOnPlane, departure) {
   const holeSteps = departure - lastOnPlane - 1;
   const kind = holeSteps <= MAX_THIN_HOLE_STEPS ? EDGE_KINDS.STEP : EDGE_KINDS.HOLE;
   const creditSteps = kind === EDGE_KINDS.STEP ? holeSteps / 2 : SHADOW_CREDIT_STEPS;
-  return { kind, position: lastOnPlane + 0.5 + creditSteps, depthRatio: 1, bordersHole: true };
+  // No smear precedes a hole, so the last reading is a better guide to the surface than the plane is.
+  const { residual, planeDepth } = readSample(lastOnPlane);
+  return { kind, position: lastOnPlane + 0.5 + creditSteps, depthRatio: 1 + residual / planeDepth, bordersHole: true };
 }
 
 function isWallAhead(line, departure) {
