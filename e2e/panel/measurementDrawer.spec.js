@@ -106,13 +106,23 @@ test("a failed save shows why and keeps the typed text", async ({ page }) => {
   await expect(getField(page, "Notes")).toHaveValue("Checked");
 });
 
-test("Escape asks before it discards typed text", async ({ page }) => {
+test("Escape asks before it discards typed text, however often it is pressed", async ({ page }) => {
   await openEditor(page);
   await getField(page, "Notes").fill("Checked");
-  await page.keyboard.press("Escape");
+  for (let pressCount = 0; pressCount < 5; pressCount += 1) await page.keyboard.press("Escape");
   await getButton(page, "Keep editing").click();
 
   await expect(getField(page, "Notes")).toHaveValue("Checked");
+});
+
+test("Escape in the branch list closes only the list", async ({ page }) => {
+  await openEditor(page);
+  const branchSelect = getDialog(page, "Edit measurement").getByRole("combobox", { name: "Branch" });
+  await branchSelect.click();
+  await expect(branchSelect.getByRole("option")).toBeFocused();
+  await page.keyboard.press("Escape");
+
+  await expect(branchSelect).toBeFocused();
 });
 
 test("the history shows a version that lost a conflict", async ({ page }) => {

@@ -7,7 +7,7 @@ import styles from "./Modal.module.css";
  * A native modal dialog that is open while it is mounted. The browser traps the focus and restores it on closing.
  * The focus starts on the descendant with `data-autofocus`, if there is one.
  */
-export function Modal({ label, className, isClosedByBackdrop = true, onClose, children, ...props }) {
+export function Modal({ label, className, isClosedByBackdrop = true, onClose, onKeyDown, children, ...props }) {
   const dialogRef = useRef(null);
 
   useLayoutEffect(() => {
@@ -17,16 +17,19 @@ export function Modal({ label, className, isClosedByBackdrop = true, onClose, ch
     return () => dialog.close();
   }, []);
 
-  // React bubbles these events from nested dialogs, so each handler checks its target.
-  function handleCancel(event) {
-    if (event.target !== dialogRef.current) return;
+  // React bubbles events from nested dialogs, which must close one at a time.
+  function requestClose(event) {
     event.preventDefault();
+    event.stopPropagation();
     onClose();
   }
 
-  // Browsers ignore preventDefault on a repeated Escape, but the owner decides when the dialog goes.
-  function reopenDialog({ target }) {
-    if (target === dialogRef.current && !target.open) target.showModal();
+  // Browsers ignore preventDefault on a repeated cancel event, so Escape is taken at the key press. In a select's
+  // option list or during text composition it keeps its own meaning.
+  function handleKeyDown(event) {
+    const isEscape = event.key === "Escape" && !event.nativeEvent.isComposing && !event.target.matches("option");
+    if (isEscape) requestClose(event);
+    else onKeyDown?.(event);
   }
 
   function handleClick({ target }) {
@@ -38,8 +41,8 @@ export function Modal({ label, className, isClosedByBackdrop = true, onClose, ch
       ref={dialogRef}
       aria-label={label}
       className={joinClassNames(styles.modal, className)}
-      onCancel={handleCancel}
-      onClose={reopenDialog}
+      onCancel={requestClose}
+      onKeyDown={handleKeyDown}
       onClick={handleClick}
       {...props}
     >

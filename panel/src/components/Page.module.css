@@ -13,6 +13,11 @@
   gap: 12px 24px;
 }
 
+.header > :first-child {
+  flex: 1 1 300px;
+  overflow-wrap: anywhere;
+}
+
 .header h1 {
   font-size: 26px;
   font-weight: 750;

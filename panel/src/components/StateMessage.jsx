@@ -1,4 +1,5 @@
 import { describeError } from "@cubemark/common/api/errorMessages";
+import { useQueryClient } from "@tanstack/react-query";
 import { IoCloudOfflineOutline, IoRefresh, IoSearchOutline, IoWarningOutline } from "react-icons/io5";
 
 import { IconTile } from "./Badge.jsx";
@@ -17,16 +18,20 @@ export function StateMessage({ icon, tone, title, titleTag: Title = "h2", messag
   );
 }
 
-export function ErrorState({ query }) {
+/** One outage usually fails several parts of a page, so "Try again" repeats every failed query on it. */
+export function ErrorState({ error }) {
+  const queryClient = useQueryClient();
+  const refetchFailedQueries = () =>
+    queryClient.refetchQueries({ type: "active", predicate: ({ state }) => state.status === "error" });
   return (
     <StateMessage
       role="alert"
       tone="danger"
-      icon={query.error.isUnreachable ? IoCloudOfflineOutline : IoWarningOutline}
+      icon={error.isUnreachable ? IoCloudOfflineOutline : IoWarningOutline}
       title="This didn't load"
-      message={describeError(query.error)}
+      message={describeError(error)}
     >
-      <Button icon={IoRefresh} onClick={() => query.refetch()}>
+      <Button icon={IoRefresh} onClick={refetchFailedQueries}>
         Try again
       </Button>
     </StateMessage>

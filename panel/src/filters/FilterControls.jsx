@@ -26,20 +26,22 @@ export function FilterRowBreak() {
 /** Selects the filter `name`. A value that is not among `options` is shown as `unknownLabel`. */
 export function SelectFilter({ name, label, allLabel, unknownLabel, icon: Icon, options, filters, onChange }) {
   const value = filters[name] ?? "";
-  const isUnknown = value !== "" && !options.some((option) => option.value === value);
+  const allOptions = [{ value: "", label: allLabel }, ...options];
+  if (!allOptions.some((option) => option.value === value)) allOptions.push({ value, label: unknownLabel });
   return (
-    <span className={styles.selectFrame} data-active={value !== ""}>
+    <span className={styles.control} data-active={value !== ""}>
       {Icon && <Icon size={17} aria-hidden />}
+      <span className={styles.selectedLabel} aria-hidden>
+        {allOptions.find((option) => option.value === value).label}
+      </span>
+      <IoChevronDown size={14} aria-hidden />
       <select aria-label={label} value={value} onChange={(event) => onChange({ [name]: event.target.value })}>
-        <option value="">{allLabel}</option>
-        {options.map((option) => (
+        {allOptions.map((option) => (
           <option key={option.value} value={option.value}>
             {option.label}
           </option>
         ))}
-        {isUnknown && <option value={value}>{unknownLabel}</option>}
       </select>
-      <IoChevronDown size={14} aria-hidden />
     </span>
   );
 }
@@ -57,7 +59,9 @@ export function BranchFilter(props) {
 export function MemberFilter(props) {
   const { members } = useWorkspace();
   const options = [
-    ...members.map(({ userId, displayName }) => ({ value: userId, label: displayName })),
+    ...members
+      .map(({ userId, displayName }) => ({ value: userId, label: displayName }))
+      .sort((first, second) => first.label.localeCompare(second.label)),
     { value: REMOVED_USER_ID, label: REMOVED_USER_LABEL },
   ];
   const labels = { allLabel: "Everyone", unknownLabel: "Former member" };

@@ -16,7 +16,6 @@
 
 .control,
 .flag,
-.selectFrame select,
 .search input {
   height: var(--control-height);
   border: var(--border);
@@ -27,12 +26,13 @@
   transition: border-color 120ms;
 }
 
-:is(.control, .flag, .selectFrame select, .search input):hover {
+:is(.control, .flag, .search input):hover {
   border-color: var(--color-outline);
 }
 
 .control,
 .flag {
+  position: relative;
   display: inline-flex;
   align-items: center;
   gap: 8px;
@@ -47,65 +47,52 @@
   font-size: 13px;
 }
 
-:is(.control, .flag, .selectFrame)[data-active="true"] {
+:is(.control, .flag)[data-active="true"] {
+  border-color: color-mix(in srgb, var(--primary-solid) 30%, transparent);
+  background: var(--primary-tint);
   color: var(--primary-on-tint);
 }
 
-:is(.control, .flag)[data-active="true"],
-.selectFrame[data-active="true"] select {
-  border-color: color-mix(in srgb, var(--primary-solid) 30%, transparent);
-  background: var(--primary-tint);
-}
-
-.selectFrame,
-.search {
-  position: relative;
-  display: inline-flex;
-  align-items: center;
-}
-
-:is(.selectFrame, .search) > svg {
-  position: absolute;
-  right: 12px;
-  pointer-events: none;
-}
-
-:is(.selectFrame, .search) > svg:first-child {
-  right: auto;
-  left: 12px;
-}
-
-.selectFrame select {
-  appearance: none;
-  appearance: base-select;
-  display: block;
-  field-sizing: content;
-  max-width: 240px;
-  padding: 0 34px 0 12px;
-  overflow: clip;
-  overflow-clip-margin: content-box;
-  line-height: calc(var(--control-height) - 2px);
+.selectedLabel {
+  max-width: 160px;
+  overflow: hidden;
   text-overflow: ellipsis;
+}
+
+/* The select lies invisibly over its control, whose label can then be truncated. */
+.control select {
+  appearance: base-select;
+  position: absolute;
+  inset: 0;
+  width: 100%;
+  height: 100%;
+  overflow: hidden;
+  opacity: 0;
   cursor: pointer;
 }
 
-.selectFrame option {
-  line-height: 1.45;
-}
-
-.selectFrame svg + select,
-.search input {
-  padding-left: 37px;
+.control:has(select:focus-visible) {
+  outline: 2px solid var(--primary-solid);
+  outline-offset: 2px;
 }
 
 .search {
+  position: relative;
+  display: inline-flex;
   flex: 1 1 250px;
+  align-items: center;
   color: var(--color-muted-text);
+}
+
+.search > svg {
+  position: absolute;
+  left: 12px;
+  pointer-events: none;
 }
 
 .search input {
   width: 100%;
-  padding-right: 10px;
+  padding: 0 10px 0 37px;
   color: var(--color-text);
   font-weight: 400;
   outline-offset: -1px;

@@ -2,7 +2,7 @@ import { COLORS, DIMENSION_TONES, TONES } from "@cubemark/common/tokens";
 
 const CARTON_CM = { length: 50, width: 40, height: 30 };
 const DOT_SPACING_CM = 2.5;
-const FLOOR_MARGIN_CM = 20;
+const FLOOR_MARGIN_CM = 10;
 
 /** Projects centimetres along the carton's length, width and height isometrically to view box coordinates. */
 function projectPoint([length, width, height]) {
@@ -13,34 +13,23 @@ function listSteps(from, to, spacing) {
   return Array.from({ length: (to - from) / spacing + 1 }, (_, index) => from + index * spacing);
 }
 
-function createDotPath(firstSteps, secondSteps, getPoint) {
-  return firstSteps
-    .flatMap((first) => secondSteps.map((second) => `M${projectPoint(getPoint(first, second))}h0`))
-    .join("");
+/** Returns the `corners` and the `dotPath` of a rectangle whose points `getPoint(first, second)` puts in space. */
+function createPlane([firstSize, secondSize], getPoint, { margin = 0, spacing = DOT_SPACING_CM } = {}) {
+  const project = (first, second) => projectPoint(getPoint(first, second));
+  const [firstSteps, secondSteps] = [firstSize, secondSize].map((size) => listSteps(-margin, size + margin, spacing));
+  return {
+    corners: [project(0, 0), project(firstSize, 0), project(firstSize, secondSize), project(0, secondSize)].join(" "),
+    dotPath: firstSteps.flatMap((first) => secondSteps.map((second) => `M${project(first, second)}h0`)).join(""),
+  };
 }
 
 const { length, width, height } = CARTON_CM;
-const [lengthSteps, widthSteps, heightSteps] = [length, width, height].map((side) =>
-  listSteps(0, side, DOT_SPACING_CM),
-);
-const [floorLengthSteps, floorWidthSteps] = [length, width].map((side) =>
-  listSteps(-FLOOR_MARGIN_CM / 2, side + FLOOR_MARGIN_CM / 2, DOT_SPACING_CM * 2),
-);
-
-const FLOOR_PATH = createDotPath(floorLengthSteps, floorWidthSteps, (x, y) => [x, y, 0]);
+const FLOOR = createPlane([length, width], (x, y) => [x, y, 0], { margin: FLOOR_MARGIN_CM, spacing: 5 });
 const FACES = [
-  { opacity: 0.9, path: createDotPath(lengthSteps, widthSteps, (x, y) => [x, y, height]) },
-  { opacity: 0.55, path: createDotPath(lengthSteps, heightSteps, (x, z) => [x, width, z]) },
-  { opacity: 0.35, path: createDotPath(widthSteps, heightSteps, (y, z) => [length, y, z]) },
+  { brightness: 0.9, ...createPlane([length, width], (x, y) => [x, y, height]) },
+  { brightness: 0.55, ...createPlane([length, height], (x, z) => [x, width, z]) },
+  { brightness: 0.3, ...createPlane([width, height], (y, z) => [length, y, z]) },
 ];
-const SILHOUETTE = [
-  [0, 0, height],
-  [length, 0, height],
-  [length, 0, 0],
-  [length, width, 0],
-  [0, width, 0],
-  [0, width, height],
-].map(projectPoint);
 
 const FRONT_CORNER = [length, width, 0];
 const EDGES = [
@@ -70,10 +59,13 @@ function MeasuredEdge({ tone, label, end }) {
 export function CartonIllustration() {
   return (
     <svg viewBox="0 0 560 410" strokeLinecap="round" aria-hidden>
-      <path d={FLOOR_PATH} stroke={COLORS.inverseMutedText} strokeWidth={2} opacity={0.3} />
-      <polygon points={SILHOUETTE.join(" ")} fill={COLORS.ink} />
-      {FACES.map(({ path, opacity }) => (
-        <path key={opacity} d={path} stroke={TONES.primary.tint} strokeWidth={2.6} opacity={opacity} />
+      <path d={FLOOR.dotPath} stroke={COLORS.inverseMutedText} strokeWidth={2} opacity={0.4} />
+      {FACES.map(({ corners, dotPath, brightness }) => (
+        <g key={corners}>
+          <polygon points={corners} fill={COLORS.ink} />
+          <polygon points={corners} fill={TONES.primary.solid} opacity={brightness / 2} />
+          <path d={dotPath} stroke={TONES.primary.tint} strokeWidth={2.4} opacity={brightness} />
+        </g>
       ))}
       {EDGES.map(({ key, label, end }) => (
         <MeasuredEdge key={key} tone={TONES[DIMENSION_TONES[key]]} label={label} end={end} />

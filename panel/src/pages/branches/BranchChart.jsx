@@ -4,7 +4,7 @@ import { Link } from "react-router";
 
 import styles from "./BranchChart.module.css";
 import { BranchName } from "./BranchName.jsx";
-import { listBucketTotals } from "./branchSeries.js";
+import { listBucketTotals, listLegendEntries } from "./branchSeries.js";
 import { listBucketLabels, listCountTicks } from "./chartAxes.js";
 
 function BucketTooltip({ label, total, segments, activeBranchId, side }) {
@@ -87,13 +87,11 @@ export function BranchChart({ buckets, series, interval, getRecordsPath }) {
         </div>
       </div>
       <ul className={styles.legend} aria-label="Legend">
-        {series
-          .filter(({ total }) => total > 0)
-          .map((entry) => (
-            <li key={entry.branchId}>
-              <BranchName series={entry} />
-            </li>
-          ))}
+        {listLegendEntries(series).map((entry) => (
+          <li key={entry.color}>
+            <BranchName series={entry} />
+          </li>
+        ))}
       </ul>
     </>
   );

@@ -60,7 +60,7 @@
 }
 
 /* Only a segment that is large enough gives up room for a gap and rounded corners. */
-@container (width >= 8px) and (height >= 5px) {
+@container (width >= 12px) and (height >= 5px) {
   .bar a::before {
     height: calc(100% - 1.5px);
     border-radius: 3px;

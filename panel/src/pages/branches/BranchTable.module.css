@@ -104,16 +104,26 @@
   color: var(--color-muted-text);
 }
 
+/* Cells fade out beside a pinned column, so that a half-hidden number is not read as a smaller one. */
+.table tr > :is(:first-child, :last-child)::after {
+  position: absolute;
+  inset-block: 0;
+  width: 40px;
+  pointer-events: none;
+}
+
 @container scroll-state(scrollable: left) {
-  .table tr > :first-child {
-    box-shadow: 10px 0 8px var(--color-surface);
-    border-right: var(--border);
+  .table tr > :first-child::after {
+    left: 100%;
+    background: linear-gradient(to right, var(--color-surface) 20%, transparent);
+    content: "";
   }
 }
 
 @container scroll-state(scrollable: right) {
-  .table tr > :last-child {
-    box-shadow: -10px 0 8px var(--color-surface);
-    border-left: var(--border);
+  .table tr > :last-child::after {
+    right: 100%;
+    background: linear-gradient(to left, var(--color-surface) 20%, transparent);
+    content: "";
   }
 }

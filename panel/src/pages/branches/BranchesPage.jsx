@@ -1,6 +1,7 @@
 import { listOptions } from "@cubemark/common/labels";
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 
+import { memo } from "react";
 import { IoBarChartOutline } from "react-icons/io5";
 import { Link } from "react-router";
 
@@ -47,9 +48,11 @@ function useReportQuery(name, fetchReport, scope) {
   });
 }
 
-function CountCards({ report, scope, selectedInterval, onChange }) {
+// The page renders on every live signal, and these cards can hold thousands of links.
+const CountCards = memo(function CountCards({ report, scope }) {
+  const { filters, setFilters } = useFilters(FILTER_SCHEMA);
   const { workspace, branches } = useWorkspace();
-  const interval = selectedInterval ?? chooseInterval(countDays(scope));
+  const interval = filters.interval ?? chooseInterval(countDays(scope));
   const { buckets, series } = buildBranchSeries(report, interval);
   const getRecordsPath = ({ branchId = scope.branchId, ...range }) =>
     getPagePath(workspace.id, "measurements", { ...scope, ...range, branchId });
@@ -59,7 +62,7 @@ function CountCards({ report, scope, selectedInterval, onChange }) {
       label="Group by"
       options={listOptions(INTERVAL_LABELS)}
       value={interval}
-      onChange={(value) => onChange({ interval: value })}
+      onChange={(value) => setFilters({ interval: value })}
     />
   );
   return (
@@ -86,7 +89,7 @@ function CountCards({ report, scope, selectedInterval, onChange }) {
       )}
     </>
   );
-}
+});
 
 function CountsSkeleton() {
   return (
@@ -122,6 +125,8 @@ export function BranchesPage() {
   const scope = { ...period.range, branchId: filters.branchId };
   const tilesQuery = useReportQuery("tiles", api.getTiles, scope);
   const countsQuery = useReportQuery("branchCounts", api.getBranchCounts, scope);
+  // When both fail, one error state speaks for both.
+  const hasOutage = tilesQuery.isLoadingError && countsQuery.isLoadingError;
   const actions = (
     <>
       <BranchFilter filters={filters} onChange={setFilters} />
@@ -132,15 +137,17 @@ export function BranchesPage() {
   return (
     <Page title="Branches" subtitle={`${formatDateRange(period.range)} · ${workspace.timeZone}`} actions={actions}>
       <div className={styles.dashboard}>
-        <div className={styles.section} aria-busy={tilesQuery.isPlaceholderData}>
-          <QueryContent query={tilesQuery} skeleton={<TilesSkeleton />}>
-            {({ report, scope: reportScope }) => <Tiles figures={report} scope={reportScope} />}
-          </QueryContent>
-        </div>
+        {!hasOutage && (
+          <div className={styles.section} aria-busy={tilesQuery.isPlaceholderData}>
+            <QueryContent query={tilesQuery} skeleton={<TilesSkeleton />}>
+              {({ report, scope: reportScope }) => <Tiles figures={report} scope={reportScope} />}
+            </QueryContent>
+          </div>
+        )}
         <div className={styles.columns}>
           <div className={styles.section} aria-busy={countsQuery.isPlaceholderData}>
             <QueryContent query={countsQuery} skeleton={<CountsSkeleton />}>
-              {(result) => <CountCards {...result} selectedInterval={filters.interval} onChange={setFilters} />}
+              {(result) => <CountCards report={result.report} scope={result.scope} />}
             </QueryContent>
           </div>
           <ActivityCard branchId={filters.branchId} />

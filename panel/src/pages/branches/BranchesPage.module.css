@@ -48,7 +48,9 @@
 
 /* Size containment makes the feed take the height of the other column instead of adding to it. */
 .activityScroller {
+  display: flex;
   flex: 1;
+  flex-direction: column;
   min-height: 360px;
   margin: -8px -22px 0;
   padding: 0 22px;

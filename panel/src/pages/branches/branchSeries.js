@@ -6,12 +6,9 @@ import { TONES } from "@cubemark/common/tokens";
 import { NO_BRANCH_ID } from "../../filters/filterSchema.js";
 import { formatDateRange, getMonthStart } from "../../filters/period.js";
 
-// Neighbours in a stack differ in hue.
-const STRONG_COLORS = ["#2563EB", "#7C3AED", "#0E9F9A", "#F59E0B", "#DB2777", "#0EA5E9", "#65A30D", "#EA580C"];
-const LIGHT_COLORS = ["#93B4FA", "#C4A7FB", "#6ED9CF", "#FCD34D", "#F6A1CB", "#8FD8FA", "#B4DD6B", "#FDB484"];
-const DARK_COLORS = ["#1E3A8A", "#581C87", "#115E59", "#92400E", "#831843", "#075985", "#3F6212", "#9A3412"];
-const BRANCH_COLORS = [...STRONG_COLORS, ...LIGHT_COLORS, ...DARK_COLORS];
-
+// More hues than these cannot be told apart, so the remaining, quieter branches share one colour.
+const BRANCH_COLORS = ["#2563EB", "#7C3AED", "#0E9F9A", "#F59E0B", "#DB2777", "#0EA5E9", "#65A30D", "#EA580C"];
+const SHARED_COLOR = "#C3CFE3";
 const MAX_DAILY_DAY_COUNT = 45;
 const MAX_WEEKLY_DAY_COUNT = 210;
 const MONDAY = 1;
@@ -58,7 +55,7 @@ export function buildBranchSeries({ days, branches }, interval) {
     .map(({ branchId, name, archived, counts, total }, index) => ({
       branchId: branchId ?? NO_BRANCH_ID,
       name: branchId ? `${name}${archived ? " (archived)" : ""}` : NO_BRANCH_LABEL,
-      color: branchId ? BRANCH_COLORS[index % BRANCH_COLORS.length] : TONES.neutral.bright,
+      color: branchId ? (BRANCH_COLORS[index] ?? SHARED_COLOR) : TONES.neutral.bright,
       counts: buckets.map(({ startIndex, endIndex }) => sumValues(counts.slice(startIndex, endIndex))),
       total,
     }));
@@ -68,4 +65,13 @@ export function buildBranchSeries({ days, branches }, interval) {
 /** Returns the sum over `series` for each bucket. */
 export function listBucketTotals({ buckets, series }) {
   return buckets.map((_, index) => sumValues(series.map(({ counts }) => counts[index])));
+}
+
+/** Returns the `{name, color}` of each series with records. Those that share a colour share an entry. */
+export function listLegendEntries(series) {
+  const activeSeries = series.filter(({ total }) => total > 0);
+  const sharedCount = activeSeries.filter(({ color }) => color === SHARED_COLOR).length;
+  if (sharedCount <= 1) return activeSeries;
+  const sharedEntry = { name: `${sharedCount} other branches`, color: SHARED_COLOR };
+  return [...activeSeries.filter(({ color }) => color !== SHARED_COLOR), sharedEntry];
 }

@@ -37,7 +37,7 @@ function MeasurementRow({ measurement, isSelected, onSelect }) {
       </td>
       <td data-from="medium">
         <CellText detail={`${MODE_LABELS[mode]} · ${SOURCE_LABELS[source]}`}>
-          {formatDimensions(measurement, units)}
+          <span className={styles.dimensions}>{formatDimensions(measurement, units)}</span>
         </CellText>
       </td>
       <td data-from="wide" data-numeric className={styles.secondaryWeight}>

@@ -15,9 +15,13 @@
   max-width: 45%;
 }
 
+/* A figure wraps rather than losing digits to an ellipsis. */
+.dimensions {
+  white-space: normal;
+}
+
 .secondaryWeight {
   color: var(--color-secondary-text);
-  white-space: nowrap;
 }
 
 .timeColumn {
@@ -33,7 +37,7 @@
 }
 
 .weightColumn {
-  width: max(92px, 8cqw);
+  width: max(100px, 8cqw);
 }
 
 @container (width < 1100px) {
