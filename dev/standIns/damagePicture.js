@@ -96,7 +96,8 @@ function drawPuncture(context) {
 
 function drawWaterStain(context) {
   const stain =
-    "M-321 110 C-250 60 -200 130 -130 80 S-20 10 40 70 S140 30 187 50 C240 0 290 20 341 -10 L338 110 L180 300 L-318 225 Z";
+    "M-321 110 C-250 60 -200 130 -130 80 S-20 10 40 70 S140 30 187 50 " +
+    "C240 0 290 20 341 -10 L338 110 L180 300 L-318 225 Z";
   fillPath(context, stain, "#3D260F8C", 5);
   fillPath(context, "M-319 185 C-150 150 0 220 182 190 L339 60 L338 110 L180 300 L-318 225 Z", "#2A1A0A66", 12);
   fillPath(context, "M-360 400 C-200 370 -40 440 120 450 S60 540 -140 510 S-470 450 -360 400 Z", "#3C444C88", 5);

@@ -165,3 +165,16 @@ test("an export finishes when the report is sent in the middle of it", async ({ 
 
   expect((await pdfPromise).imageSizes).toHaveLength(2);
 });
+
+test("a report that has synced exports offline", async ({ page }) => {
+  const { owner, workspace } = await createCompany();
+  await installPdfPrinter(page);
+  await signInToApp(page, owner, { workspace });
+  await startInspection(page);
+  await takePhoto(getDamageItem(page));
+  await submitInspection(page);
+  await expect(getSyncedBadge(page)).toBeVisible();
+  await disconnectApi(page);
+
+  expect((await exportPdf(page)).imageSizes).toHaveLength(1);
+});

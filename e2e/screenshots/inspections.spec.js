@@ -141,11 +141,13 @@ test("inspection offline and failed upload", async ({ page, request, saveScreens
 test("inspection list loading and failing", async ({ page, saveScreenshot }) => {
   const { owner, workspace } = await createCompany();
   await signInToApp(page, owner, { workspace });
-  const listRoute = new Promise((resolve) => page.route("**/inspections?*", resolve));
+  const heldRoutes = [];
+  await page.route("**/inspections?*", (route) => heldRoutes.push(route));
   await openInspectionList(page);
   await saveScreenshot("inspection-list-loading");
-  const route = await listRoute;
-  await route.fulfill({ response: await route.fetch(), status: 403, json: { code: "forbidden" } });
+  for (const route of heldRoutes) {
+    await route.fulfill({ response: await route.fetch(), status: 403, json: { code: "forbidden" } });
+  }
   await getVisibleText(page, "Couldn't load").waitFor();
   await saveScreenshot("inspection-list-error");
 });

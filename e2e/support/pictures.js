@@ -15,7 +15,7 @@ exif.get_ifd(ExifTags.IFD.Exif).update({ExifTags.Base[name]: value for name, val
 Image.linear_gradient("L").resize(options["size"]).convert("RGB").save(sys.stdout.buffer, "JPEG", exif=exif)
 `;
 
-/** Returns a file for a file chooser. `size` is `[width, height]` before `orientation`; `tags` are EXIF tags by name. */
+/** Returns a file for a file chooser. `size` is `[width, height]` before `orientation`; `tags` are EXIF tags. */
 export function createGalleryFile({ size = [640, 480], orientation = 1, tags = {} } = {}) {
   const buffer = execFileSync(PYTHON_PATH, ["-c", CREATE_JPEG_SCRIPT, JSON.stringify({ size, orientation, tags })]);
   return { name: "IMG_0001.jpg", mimeType: "image/jpeg", buffer };

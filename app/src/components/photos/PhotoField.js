@@ -12,6 +12,8 @@ import { Sheet } from "../Sheet.js";
 import { PhotoGallery } from "./PhotoGallery.js";
 import { usePhotoPicker } from "./usePhotoPicker.js";
 
+const CAMERA_REASON = "Cubemark needs the camera to photograph cargo. You can still add photos from the gallery.";
+
 /**
  * Adds photos from the camera or the gallery, and removes them. `recoveryKey` identifies this field across a restart,
  * so that it receives the picture that was taken while Android killed the app.
@@ -59,7 +61,7 @@ export function PhotoField({ photos, onChange, maxCount, recoveryKey, error }) {
       {Boolean(problem) && <FieldError message={problem} />}
       {Boolean(error) && <FieldError message={error} />}
       <Sheet isVisible={isCameraDenied} title="Take photo" onClose={() => setIsCameraDenied(false)}>
-        <CameraPermissionNotice reason="Cubemark needs the camera to photograph cargo. You can still add photos from the gallery." />
+        <CameraPermissionNotice reason={CAMERA_REASON} />
       </Sheet>
       <ConfirmDialog
         isVisible={photoToRemove !== null}

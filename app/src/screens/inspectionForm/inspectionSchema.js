@@ -4,7 +4,7 @@ import { createOptionalTextSchema, createRequiredTextSchema } from "@cubemark/co
 import * as z from "zod";
 
 const damageItemSchema = z.looseObject({
-  photos: z.array(z.any()).min(1, "Photo required: add one of this damage."),
+  photos: z.array(z.any()).min(1, "Photo required: each item needs at least one."),
   type: z.enum(Object.keys(DAMAGE_TYPE_LABELS), "Choose the type of damage."),
   severity: z.enum(Object.keys(SEVERITY_LABELS), "Choose how severe it is."),
   responsibleParty: z.enum(Object.keys(RESPONSIBLE_PARTY_LABELS)),

@@ -37,7 +37,7 @@ test("an untouched form states nothing, and says what each field needs", async (
 
   expect(screen.getAllByRole("alert").map((alert) => alert.props.children)).toEqual([
     "Enter or scan the shipment reference.",
-    "Photo required: add one of this damage.",
+    "Photo required: each item needs at least one.",
     "Choose the type of damage.",
     "Choose how severe it is.",
   ]);
