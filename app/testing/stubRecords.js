@@ -30,8 +30,8 @@ export function createStubRecords(getTimeZone) {
   const saveInspection = (fields) => storeRecord(inspections, buildInspection(fields));
 
   function checkFileKeys(body) {
-    if (listPhotos(body).some((photo) => !fileKeys.has(photo.fileKey)))
-      throw createErrorResponse(422, "unknown_file_key");
+    const hasUnknownKey = listPhotos(body).some((photo) => !fileKeys.has(photo.fileKey));
+    if (hasUnknownKey) throw createErrorResponse(422, "unknown_file_key");
     return body;
   }
 

@@ -45,6 +45,18 @@ test("a photo and a snapshot reach another phone unchanged", async ({ account, p
   expect(Buffer.from(await account.api.downloadMedia(record.photos[0].fileKey))).toEqual(imageBytes);
 });
 
+test("the photos of a report that has synced open offline", async ({ phone }) => {
+  const photo = await phone.takePhoto(createImageBytes());
+  const { id } = await phone.submitInspection({ photos: [photo] });
+  await phone.sync();
+  phone.proxy.goOffline();
+  await phone.restart();
+
+  const { syncState, items } = phone.getRecord(id);
+  expect(syncState).toBe("synced");
+  expect(await phone.session.media.getPhotoUri(items[0].photos[0], "report")).toContain(photo.path);
+});
+
 test("an upload that fails five times succeeds on its fifth retry", async ({ phone }) => {
   await setMediaFaults(phone, { failureCount: 5 });
   const { id } = await phone.create({ photos: [await phone.takePhoto(createImageBytes())] });

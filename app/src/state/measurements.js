@@ -9,11 +9,11 @@ import { buildRemoteRecord } from "../sync/recordView.js";
 import { getTodayTotals } from "../sync/todayTotals.js";
 import { useActiveFilters, useRecord, useRecordList, useWorkspaceView } from "./records.js";
 import { useIsOffline, useSessionManager, useUserSession } from "./services.js";
+import { useDebouncedText } from "./useDebouncedText.js";
 import { useOpenWorkspace } from "./workspace.js";
 
 const RECENT_MEASUREMENT_COUNT = 5;
 const DATE_CHECK_INTERVAL_MS = 30_000;
-const BARCODE_LOOKUP_DELAY_MS = 300;
 
 export function useMeasurementActions() {
   const { actions } = useUserSession();
@@ -90,22 +90,13 @@ export function useMeasurementList(filters) {
   return { ...list, totalCount: summary.count + countUnsentDifference(view, activeFilters, timeZone) };
 }
 
-function useDebouncedValue(value, delayMs) {
-  const [debouncedValue, setDebouncedValue] = useState(value);
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedValue(value), delayMs);
-    return () => clearTimeout(timer);
-  }, [value, delayMs]);
-  return debouncedValue;
-}
-
 /** Returns another measurement that carries `barcode` in any of its equivalent forms, or null. */
 export function useBarcodeMatch(barcode, excludedId) {
   const { api, records } = useUserSession();
   const workspaceId = useOpenWorkspace().id;
   const view = useWorkspaceView();
   const currentCode = barcode?.trim() ?? "";
-  const code = useDebouncedValue(currentCode, BARCODE_LOOKUP_DELAY_MS);
+  const code = useDebouncedText(currentCode);
   const localMatch = useMemo(
     () => code && filterRecords(view.measurement, { barcode: code }).find(({ id }) => id !== excludedId),
     [view, code, excludedId],

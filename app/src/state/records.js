@@ -9,6 +9,7 @@ import { filterRecords, pickActiveFilters } from "../sync/filters.js";
 import { mergeRecords, pickNewerVersion } from "../sync/recordLists.js";
 import { buildRemoteRecord } from "../sync/recordView.js";
 import { useIsOffline, useUserSession } from "./services.js";
+import { useDebouncedText } from "./useDebouncedText.js";
 import { useOpenWorkspace } from "./workspace.js";
 
 const PAGE_SIZE = 50;
@@ -79,7 +80,8 @@ export function useRecordList(kind, filters) {
   const { timeZone, isRemoved = false } = useOpenWorkspace();
   const view = useWorkspaceView();
   const isServerAvailable = !useIsOffline() && !isRemoved;
-  const query = useServerPages(kind, filters, isServerAvailable);
+  const isTyping = useDebouncedText(filters.search) !== filters.search;
+  const query = useServerPages(kind, filters, isServerAvailable && !isTyping);
   const isLocalOnly = !isServerAvailable || (query.isError && !query.data);
   const pages = isLocalOnly ? undefined : query.data?.pages;
   const hasMore = Boolean(pages) && query.hasNextPage;

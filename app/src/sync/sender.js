@@ -9,8 +9,9 @@ export function createSender({ api, records, lostEdits, clock }) {
   async function requestChange(entry, change, updatedAtMs) {
     if (entry.kind === "inspection") return api.submitInspection(buildInspectionPayload(entry, change, updatedAtMs));
     if (change.action === "create") return api.createMeasurement(buildCreatePayload(entry, change, updatedAtMs));
-    if (change.action === "update")
+    if (change.action === "update") {
       return api.updateMeasurement(entry.id, buildUpdatePayload(entry, change, updatedAtMs));
+    }
     await api.deleteMeasurement(entry.id, buildChangeParameters(change, updatedAtMs));
     return null;
   }

@@ -97,6 +97,16 @@ describe("useMeasurementList", () => {
     await waitFor(() => expect(result.current).toMatchObject({ isLocalOnly: false, totalCount: 11 }));
   });
 
+  test("typing shows the phone's matches at once, and asks the server once", async () => {
+    const options = { measurements: buildHistory(), initialProps: {} };
+    const { result, rerender, server } = await renderAppHook(useMeasurementList, options);
+    for (const search of ["P", "PO", "PO-25"]) rerender({ search });
+    expect(listReferences(result)).toEqual(["PO-25"]);
+
+    await waitFor(() => expect(result.current.items).toHaveLength(11), { timeout: 10_000 });
+    expect(server.listRequests("GET /measurements").map(({ params }) => params.search)).toEqual([undefined, "PO-25"]);
+  });
+
   test("a refused request is an error, not an empty list", async () => {
     const { result } = await renderList({}, { routes: { "GET /measurements": refuseRequest } });
     expect(result.current.status).toBe("error");
