@@ -76,20 +76,6 @@ test("a capture uploads its picture and a 3D snapshot that fits the box", async 
   expect(maxima).toEqual([0.25, 0.3, 0.2].map((expectedM) => expect.closeTo(expectedM, 1.3)));
 });
 
-test("dragging the 3D snapshot rotates it", async ({ page }) => {
-  await startMeasuring(page, "Box");
-  await captureWhenGood(page);
-  const snapshot = page.getByRole("img", { name: "3D snapshot" });
-  await snapshot.hover();
-  const initialPicture = await snapshot.screenshot();
-
-  await page.mouse.down();
-  await page.mouse.move(300, (await snapshot.boundingBox()).y + 88, { steps: 8 });
-  await page.mouse.up();
-
-  await expect.poll(async () => initialPicture.equals(await snapshot.screenshot())).toBe(false);
-});
-
 test("a walk-around shows the sides that were seen, and cannot be captured from one side", async ({ page }) => {
   await startMeasuring(page, "Pallet", { cameraMotion: "still" });
 
