@@ -1,7 +1,7 @@
 import { fitLevelPlane, selectPlaneInliers } from "../geometry/levelPlane.js";
 import { computeMinimumRectangle, getHorizontalDistance } from "../geometry/rectangle.js";
 import { getPixelSize, projectPoint } from "../sensing/camera.js";
-import { chooseStride, growRegion } from "../sensing/regionGrowing.js";
+import { growRegion, growSampledRegion } from "../sensing/regionGrowing.js";
 import { MIN_OBJECT_HEIGHT_M } from "../sensing/supportPlanes.js";
 import { chooseNormalRadius, createSurfelReader } from "../sensing/surfels.js";
 
@@ -15,8 +15,7 @@ const SEED_RADIUS_PX = 16;
 const SEED_DROP_M = 0.03;
 const HEIGHT_TOLERANCE_M = 0.015;
 const PLANE_TOLERANCE_M = 0.008;
-const SAMPLE_COUNT = 450;
-const MIN_SAMPLE_COUNT = 8;
+const SAMPLING = { minCount: 8, targetCount: 450, maxCount: 1600 };
 const MAX_HOLE_PX = 24;
 // A larger change in height between two neighbouring samples is the start of another surface.
 const MAX_STEP_RISE_M = 0.012;
@@ -51,7 +50,7 @@ function findSeed(camera, anchor, readSurfel) {
 function fitTopPlane(surfels) {
   const levelSurfels = surfels.filter((surfel) => surfel.normalY >= MIN_SEED_NORMAL_Y);
   const inliers = selectPlaneInliers(levelSurfels, fitLevelPlane(levelSurfels), PLANE_TOLERANCE_M);
-  const used = inliers.length >= MIN_SAMPLE_COUNT ? inliers : levelSurfels;
+  const used = inliers.length >= SAMPLING.minCount ? inliers : levelSurfels;
   return { plane: fitLevelPlane(used), heights: used.map((surfel) => surfel.y) };
 }
 
@@ -65,25 +64,20 @@ export function findTopFace(camera, anchor, { expectedAreaPx, crossesHoles }) {
   const readSurfel = createSurfelReader(camera, chooseNormalRadius(getPixelSize(camera, anchor)));
   const seed = findSeed(camera, anchor, readSurfel);
   if (seed === null) return null;
-  const stride = chooseStride(expectedAreaPx, SAMPLE_COUNT);
-  const [minY, maxY] = [seed.y - HEIGHT_TOLERANCE_M, seed.y + HEIGHT_TOLERANCE_M];
-  const { surfels, boundary, hasCrossedHole } = growRegion(camera, seed, {
-    stride,
+  const minY = seed.y - HEIGHT_TOLERANCE_M;
+  const maxY = seed.y + HEIGHT_TOLERANCE_M;
+  const growth = {
     readSurfel,
     isMember: (surfel) => surfel.normalY >= MIN_MEMBER_NORMAL_Y && surfel.y > minY && surfel.y < maxY,
     isConnected: (from, to) => to.y - from.y < MAX_STEP_RISE_M && from.y - to.y < MAX_STEP_RISE_M,
     maxHolePx: crossesHoles ? MAX_HOLE_PX : 0,
-  });
-  if (surfels.length < MIN_SAMPLE_COUNT)
-    return stride > 1 ? findTopFace(camera, anchor, { expectedAreaPx: 0, crossesHoles }) : null;
-  const rim = boundary.map(({ surfel }) => surfel);
-  const { plane, heights } = fitTopPlane(surfels);
-  return {
-    plane,
-    heights,
-    rim,
-    hasCrossedHole,
-    rectangle: computeMinimumRectangle(rim),
-    areaPx: surfels.length * stride * stride,
+    maxCount: SAMPLING.maxCount,
   };
+  const region = growSampledRegion(expectedAreaPx, SAMPLING, (stride) =>
+    growRegion(camera, seed, { ...growth, stride }),
+  );
+  if (region === null) return null;
+  const { surfels, boundary, hasCrossedHole, areaPx } = region;
+  const rim = boundary.map(({ surfel }) => surfel);
+  return { ...fitTopPlane(surfels), rim, hasCrossedHole, areaPx, rectangle: computeMinimumRectangle(rim) };
 }

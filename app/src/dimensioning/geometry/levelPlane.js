@@ -52,7 +52,9 @@ export function fitLevelPlane(points) {
     sumXY += weightedX * y;
     sumZY += weightedZ * y;
   }
-  const [meanX, meanY, meanZ] = [sumX / weightSum, sumY / weightSum, sumZ / weightSum];
+  const meanX = sumX / weightSum;
+  const meanY = sumY / weightSum;
+  const meanZ = sumZ / weightSum;
   const varianceX = sumXX / weightSum - meanX * meanX + SLOPE_PRIOR_M ** 2;
   const varianceZ = sumZZ / weightSum - meanZ * meanZ + SLOPE_PRIOR_M ** 2;
   const covarianceXZ = sumXZ / weightSum - meanX * meanZ;

@@ -1,5 +1,6 @@
 // A rectangle is a footprint on the floor: { x, z, yaw, halfSizes: [alongYaw, acrossYaw] }, centred on (x, z).
 // Side 0 faces (cos yaw, -sin yaw). Sides 1, 2 and 3 follow in quarter turns, so side i is opposite side i + 2.
+import { computeConvexHull } from "./convexHull.js";
 
 export const SIDE_INDICES = [0, 1, 2, 3];
 export const QUARTER_TURN = Math.PI / 2;
@@ -62,8 +63,10 @@ export function moveSides({ x, z, yaw, halfSizes }, offsets) {
 
 /** Returns a predicate for points above or below `rectangle` grown by `marginM`, which may be negative. */
 export function createFootprintTest({ x, z, yaw, halfSizes }, marginM) {
-  const [cos, sin] = [Math.cos(yaw), Math.sin(yaw)];
-  const [maxAlong, maxAcross] = [halfSizes[0] + marginM, halfSizes[1] + marginM];
+  const cos = Math.cos(yaw);
+  const sin = Math.sin(yaw);
+  const maxAlong = halfSizes[0] + marginM;
+  const maxAcross = halfSizes[1] + marginM;
   return (point) => {
     const along = (point.x - x) * cos - (point.z - z) * sin;
     const across = (point.x - x) * sin + (point.z - z) * cos;
@@ -81,34 +84,15 @@ export function getYawDifference(fromYaw, toYaw) {
   return difference - QUARTER_TURN * Math.round(difference / QUARTER_TURN);
 }
 
-function buildHullChain(sortedPoints) {
-  const chain = [];
-  for (let index = 0; index < sortedPoints.length; index++) {
-    const point = sortedPoints[index];
-    while (chain.length >= 2) {
-      const a = chain[chain.length - 2];
-      const b = chain[chain.length - 1];
-      if ((b.x - a.x) * (point.z - a.z) > (b.z - a.z) * (point.x - a.x)) break;
-      chain.pop();
-    }
-    chain.push(point);
-  }
-  return chain;
-}
-
-/** Convex hull of `points` in plan view, by the monotone chain algorithm. */
-export function computeConvexHull(points) {
-  if (points.length < 3) return points;
-  const sorted = points.slice().sort((a, b) => a.x - b.x || a.z - b.z);
-  return buildHullChain(sorted).slice(0, -1).concat(buildHullChain(sorted.reverse()).slice(0, -1));
-}
-
 /** The smallest rectangle with the given `yaw` that contains `points`. */
 export function computeBoundingRectangle(points, yaw) {
   const { x, z } = points[0];
   const cos = Math.cos(yaw);
   const sin = Math.sin(yaw);
-  let [minAlong, maxAlong, minAcross, maxAcross] = [0, 0, 0, 0];
+  let minAlong = 0;
+  let maxAlong = 0;
+  let minAcross = 0;
+  let maxAcross = 0;
   for (let index = 1; index < points.length; index++) {
     const point = points[index];
     const along = (point.x - x) * cos - (point.z - z) * sin;

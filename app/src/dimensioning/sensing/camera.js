@@ -70,7 +70,8 @@ export function createCamera(frame) {
 /** Applies the smallest rotation that turns the normal of `plane` into +y. */
 function levelVector({ slopeX, slopeZ }, { x, y, z }) {
   const normalY = 1 / Math.sqrt(1 + slopeX * slopeX + slopeZ * slopeZ);
-  const [normalX, normalZ] = [-slopeX * normalY, -slopeZ * normalY];
+  const normalX = -slopeX * normalY;
+  const normalZ = -slopeZ * normalY;
   const lean = normalX * x + normalZ * z;
   const shift = y + lean / (1 + normalY);
   return { x: x - normalX * shift, y: lean + normalY * y, z: z - normalZ * shift };

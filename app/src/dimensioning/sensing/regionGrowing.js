@@ -5,13 +5,29 @@ const REJECTED = 2;
 const UNREADABLE = 3;
 // A region this close to the image border may continue beyond it. Some sensors leave the border itself empty.
 const BORDER_MARGIN_PX = 2;
+const OVERFLOW_STRIDE_INCREMENT = 3;
+// A seed moves to the nearest lattice pixel, which must not lie across an edge from it.
+const MAX_SEED_SHIFT_M = 0.05;
 const MIN_GAP_DEPTH_MM = 20;
 // Low-confidence readings are noisy, so they must lie farther back to count as a gap.
 const MIN_UNCERTAIN_GAP_DEPTH_MM = 100;
 
-/** The lattice stride at which `areaPx` yields about `sampleCount` surfels. */
-export function chooseStride(areaPx, sampleCount) {
-  return Math.max(1, Math.round(Math.sqrt(areaPx / sampleCount)));
+/**
+ * Calls `growAtStride(stride)` at the stride that `expectedAreaPx` suggests for `targetCount` surfels, and again if the
+ * count falls outside its limits, which bounds the cost of a frame. Returns null, or the region with `stride` and `areaPx`.
+ */
+export function growSampledRegion(expectedAreaPx, { minCount, targetCount, maxCount }, growAtStride) {
+  let stride = Math.max(1, Math.round(Math.sqrt(expectedAreaPx / targetCount)));
+  let region = growAtStride(stride);
+  if (region.surfels.length < minCount && stride > 1) {
+    stride = 1;
+    region = growAtStride(stride);
+  }
+  while (region.surfels.length >= maxCount) {
+    stride += OVERFLOW_STRIDE_INCREMENT;
+    region = growAtStride(stride);
+  }
+  return region.surfels.length < minCount ? null : { ...region, stride, areaPx: region.surfels.length * stride ** 2 };
 }
 
 /**
@@ -20,11 +36,7 @@ export function chooseStride(areaPx, sampleCount) {
  * `maxHolePx` of unreadable pixels, and stops near `maxCount` surfels. Returns { surfels, boundary, touchesBorder, hasCrossedHole, growFrom(seed) }, where each entry
  * of `boundary` is { surfel, stepU, stepV }: a member and the direction of a neighbour that is not one.
  */
-export function growRegion(
-  camera,
-  seed,
-  { stride, readSurfel, isMember, isConnected, maxHolePx, maxCount = Infinity },
-) {
+export function growRegion(camera, seed, { stride, readSurfel, isMember, isConnected, maxHolePx, maxCount }) {
   const { width, height, depthMm, confidence } = camera;
   const states = new Uint8Array(width * height);
   const surfels = [];
@@ -76,13 +88,13 @@ export function growRegion(
     return false;
   }
 
-  function growFrom({ u, v }) {
+  function growFrom({ u, v, depth }) {
     const latticeU = seed.u + stride * Math.round((u - seed.u) / stride);
     const latticeV = seed.v + stride * Math.round((v - seed.v) / stride);
     const start = states[latticeV * width + latticeU] === 0 ? readSurfel(latticeU, latticeV) : null;
-    if (start === null || !isMember(start)) return;
+    if (start === null || !isMember(start) || Math.abs(start.depth - depth) > MAX_SEED_SHIFT_M) return;
     states[latticeV * width + latticeU] = MEMBER;
-    for (let next = surfels.push(start) - 1; next < surfels.length && next < maxCount; next++) {
+    for (let next = surfels.push(start) - 1; next < surfels.length && surfels.length < maxCount; next++) {
       const surfel = surfels[next];
       for (let direction = 0; direction < 4; direction++) {
         const stepU = COLUMN_STEPS[direction];

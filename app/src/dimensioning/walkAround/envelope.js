@@ -4,7 +4,8 @@
  * their mean is returned. On a tip or a curve few values do, and the result stays near the maximum.
  */
 export function computeUpperEnvelope(values, bandM, flatCount) {
-  let [largest, secondLargest] = [-Infinity, -Infinity];
+  let largest = -Infinity;
+  let secondLargest = -Infinity;
   for (let index = 0; index < values.length; index++) {
     const value = values[index];
     if (value <= secondLargest) continue;
@@ -12,8 +13,10 @@ export function computeUpperEnvelope(values, bandM, flatCount) {
     largest = Math.max(value, largest);
   }
   if (secondLargest === -Infinity) return { value: -Infinity, flatness: 0 };
-  const [min, max] = [secondLargest - bandM, secondLargest + bandM];
-  let [sum, count] = [0, 0];
+  const min = secondLargest - bandM;
+  const max = secondLargest + bandM;
+  let sum = 0;
+  let count = 0;
   for (let index = 0; index < values.length; index++) {
     const value = values[index];
     if (value < min || value > max) continue;

@@ -1,8 +1,9 @@
 // An outline reduces one segmented view to the few hundred points that can bound the object.
-import { computeConvexHull } from "../geometry/rectangle.js";
+import { computeConvexHull } from "../geometry/convexHull.js";
 import { clampValue, computeMean } from "../geometry/statistics.js";
 import { getPixelSize } from "../sensing/camera.js";
 import { computeUpperEnvelope } from "./envelope.js";
+import { computeFrontProfile } from "./frontProfile.js";
 import { SILHOUETTE_BAND_PX, traceSilhouette } from "./silhouette.js";
 
 // The concave corner between object and floor is rounded outwards up to this height.
@@ -15,83 +16,49 @@ const MAX_NARROW_TOP_AREA_PX = 30;
 // The hull sets the yaw, so it takes only surfels that are safely not smear.
 const MIN_HULL_FACING = 0.4;
 
-/**
- * For each bearing from the camera, the mean of the horizontally nearest surfels, like one sweep of a laser scanner.
- * Smear only moves points away from the camera, so it cannot inflate this profile.
- */
-function computeFrontProfile(camera, surfels, { center, binWidthM, minY, bandM, flatCount }) {
-  const { x: cameraX, z: cameraZ } = camera.position;
-  const rangeM = Math.hypot(center.x - cameraX, center.z - cameraZ) || 1;
-  const [forwardX, forwardZ] = [(center.x - cameraX) / rangeM, (center.z - cameraZ) / rangeM];
-  const binCount = 256;
-  const nearestRanges = new Array(binCount).fill(Infinity);
-  const entries = [];
-  for (let index = 0; index < surfels.length; index++) {
-    const { x, y, z } = surfels[index];
-    const range = (x - cameraX) * forwardX + (z - cameraZ) * forwardZ;
-    const lateral = (z - cameraZ) * forwardX - (x - cameraX) * forwardZ;
-    const bin = ((lateral * rangeM) / (range * binWidthM) + binCount / 2) | 0;
-    if (y < minY || range <= 0 || bin < 0 || bin >= binCount || range > nearestRanges[bin] + bandM) continue;
-    if (range < nearestRanges[bin]) nearestRanges[bin] = range;
-    entries.push({ bin, range, x, z });
-  }
-  const sums = nearestRanges.map(() => null);
-  entries.forEach(({ bin, range, x, z }) => {
-    if (range > nearestRanges[bin] + bandM) return;
-    const sum = sums[bin] ?? (sums[bin] = { x: 0, z: 0, range: 0, count: 0 });
-    sum.x += x;
-    sum.z += z;
-    sum.range += range;
-    sum.count++;
-  });
-  return sums.flatMap((sum, bin) => {
-    if (sum === null) return [];
-    const advance = (sum.range / sum.count - nearestRanges[bin]) * Math.max(0, 1 - (sum.count / flatCount) ** 2);
-    return [{ x: sum.x / sum.count - advance * forwardX, z: sum.z / sum.count - advance * forwardZ }];
-  });
+function describeTop(heights, { stride, bandM, flatCount }) {
+  const surfaceTopM = computeUpperEnvelope(heights, bandM, flatCount ** 2).value;
+  const topAreaPx = heights.filter((y) => y > surfaceTopM - bandM).length * stride ** 2;
+  return { surfaceTopM, hasNarrowTop: topAreaPx < MAX_NARROW_TOP_AREA_PX, bottomM: Math.min(...heights) };
 }
 
-/** Reduces a segmented `region` around `center`, in support coordinates, to its outline. */
-export function createOutline(camera, { surfels, boundary, stride, looseSurfels }, center) {
-  const pixelSizeM = getPixelSize(camera, center);
-  const bandM = NOISE_BAND_M + NOISE_BAND_PX * pixelSizeM;
-  const flatCount = WARP_SPAN_PX / stride;
-  const heights = surfels.map(({ y }) => y);
-  const surfaceTopM = computeUpperEnvelope(heights, bandM, flatCount ** 2).value;
-  const minY = Math.min(surfaceTopM / 2, FLOOR_FILLET_PX * pixelSizeM);
-  const front = computeFrontProfile(camera, surfels, {
-    center,
-    binWidthM: stride * pixelSizeM,
-    minY,
-    bandM,
-    flatCount,
-  });
+function describeSilhouette(camera, boundary, { stride, pixelSizeM, flatCount, minY }) {
   const silhouette = boundary
     .map((entry) => traceSilhouette(camera, entry, stride))
     .filter((point) => point !== null && point.y > minY);
+  const heights = silhouette.map(({ y }) => y);
+  const smearShares = silhouette.map(({ smearShare }) => clampValue(smearShare, -1, 1));
   return {
-    cameraPosition: camera.position,
-    pixelSizeM,
-    bandM,
-    flatCount,
-    spacingM: stride * pixelSizeM,
-    front,
     silhouette,
+    silhouetteTopM: computeUpperEnvelope(heights, SILHOUETTE_BAND_PX * pixelSizeM, flatCount / 4).value,
+    smearShare: silhouette.length > 0 ? computeMean(smearShares) : 0,
+  };
+}
+
+/** Reduces a segmented region around `center`, in support coordinates, to its outline. */
+export function createOutline(camera, { surfels, boundary, stride, looseSurfels }, center) {
+  const pixelSizeM = getPixelSize(camera, center);
+  const sampling = {
+    stride,
+    pixelSizeM,
+    spacingM: stride * pixelSizeM,
+    bandM: NOISE_BAND_M + NOISE_BAND_PX * pixelSizeM,
+    flatCount: WARP_SPAN_PX / stride,
+  };
+  const top = describeTop(
+    surfels.map(({ y }) => y),
+    sampling,
+  );
+  const minY = Math.min(top.surfaceTopM / 2, FLOOR_FILLET_PX * pixelSizeM);
+  const front = computeFrontProfile(camera, surfels, center, { ...sampling, minY });
+  const rim = boundary.map(({ surfel }) => surfel).filter(({ y, facing }) => y > 2 * minY && facing > MIN_HULL_FACING);
+  return {
+    ...sampling,
+    ...top,
+    ...describeSilhouette(camera, boundary, { ...sampling, minY }),
+    cameraPosition: camera.position,
+    front,
+    hull: computeConvexHull(front.concat(rim)),
     looseParts: computeConvexHull(looseSurfels),
-    smearShare:
-      silhouette.length > 0 ? computeMean(silhouette.map(({ smearShare }) => clampValue(smearShare, -1, 1))) : 0,
-    hull: computeConvexHull(
-      front.concat(
-        boundary.map(({ surfel }) => surfel).filter(({ y, facing }) => y > 2 * minY && facing > MIN_HULL_FACING),
-      ),
-    ),
-    surfaceTopM,
-    hasNarrowTop: heights.filter((y) => y > surfaceTopM - bandM).length * stride ** 2 < MAX_NARROW_TOP_AREA_PX,
-    silhouetteTopM: computeUpperEnvelope(
-      silhouette.map(({ y }) => y),
-      SILHOUETTE_BAND_PX * pixelSizeM,
-      flatCount / 4,
-    ).value,
-    bottomM: Math.min(...heights),
   };
 }

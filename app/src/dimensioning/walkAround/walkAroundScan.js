@@ -76,8 +76,8 @@ export function createWalkAroundScan(target, mode) {
       expectedAreaPx,
       settings,
     });
-    expectedAreaPx = region ? region.surfels.length * region.stride ** 2 : expectedAreaPx / 4;
     if (region === null) return { reason: REASONS.NO_OBJECT };
+    expectedAreaPx = region.areaPx;
 
     const outline = createOutline(camera, region, known ? { ...known.rectangle, y: known.heightM / 2 } : supportTarget);
     if (outline.front.length === 0) return { reason: REASONS.NO_OBJECT };

@@ -1,4 +1,5 @@
-import { computeBoundingRectangle, computeConvexHull, computeMinimumRectangle } from "../geometry/rectangle.js";
+import { computeConvexHull } from "../geometry/convexHull.js";
+import { computeBoundingRectangle, computeMinimumRectangle } from "../geometry/rectangle.js";
 
 const SEARCH_STEPS_RADIANS = [0.016, 0.008, 0.004, 0.002];
 const AVERAGED_VIEW_COUNT = 3;
