@@ -17,21 +17,15 @@ export class PhotoUnavailableError extends Error {
   }
 }
 
-// Sending a report deletes its local files, even in the middle of an export. The second attempt uses the server's copy.
-function loadPhotoUri(photo, { getPhotoUri, photos }) {
-  const encodePhoto = async () => photos.encodeJpegDataUri(await getPhotoUri(photo, "report"), REPORT_JPEG_OPTIONS);
-  return photo.path ? encodePhoto().catch(encodePhoto) : encodePhoto();
-}
-
 // One photo at a time, so that only one full-size image is ever decoded.
-async function loadPhotoUris(inspection, { onProgress, isCancelled, ...services }) {
+async function loadPhotoUris(inspection, { getPhotoUri, photos, onProgress, isCancelled }) {
   const numberedPhotos = listNumberedPhotos(inspection);
   const photoUris = {};
   for (const { photo, number } of numberedPhotos) {
     if (isCancelled()) break;
     onProgress({ preparedCount: number - 1, photoCount: numberedPhotos.length });
     try {
-      photoUris[photo.id] = await loadPhotoUri(photo, services);
+      photoUris[photo.id] = await photos.encodeJpegDataUri(await getPhotoUri(photo, "report"), REPORT_JPEG_OPTIONS);
     } catch (error) {
       throw new PhotoUnavailableError(number, error);
     }

@@ -1,5 +1,4 @@
 import { describeError } from "@cubemark/common/api/errorMessages";
-import { listNumberedPhotos } from "@cubemark/common/inspections";
 import { useEffect, useRef, useState } from "react";
 
 import { PhotoUnavailableError, createReportPdf } from "../exports/reportPdf.js";
@@ -26,20 +25,8 @@ export function useReportExport(inspection) {
   const [progress, setProgress] = useState(null);
   const [problem, setProblem] = useState(null);
   const controllerRef = useRef(null);
-  const latestInspectionRef = useRef(inspection);
 
-  useEffect(() => {
-    latestInspectionRef.current = inspection;
-  }, [inspection]);
   useEffect(() => () => controllerRef.current?.abort(), []);
-
-  // A photo that was local when the export began may have moved to the server since.
-  function getLatestPhotoUri({ id }, size) {
-    return getPhotoUri(
-      listNumberedPhotos(latestInspectionRef.current).find(({ photo }) => photo.id === id).photo,
-      size,
-    );
-  }
 
   function cancelExport() {
     controllerRef.current?.abort();
@@ -54,7 +41,7 @@ export function useReportExport(inspection) {
     const onProgress = (nextProgress) => isCancelled() || setProgress(nextProgress);
     setProblem(null);
     try {
-      const services = { photos, printer, getPhotoUri: getLatestPhotoUri, onProgress, isCancelled };
+      const services = { photos, printer, getPhotoUri, onProgress, isCancelled };
       const file = await createReportPdf({ inspection, workspace, units }, services);
       onProgress(null);
       if (file) await sharing.shareFile(file);

@@ -16,7 +16,7 @@ export function useDraftAutosave(form, { initialDraft, isResumed, isImportingPho
   const hasChangedRef = useRef(false);
 
   useEffect(() => {
-    // A correction is saved at once: its draft keeps the photos' files after the original report has been sent.
+    // A correction is saved at once: its draft keeps the photos' files if the original report releases them.
     if (initialDraft.correctsInspectionId && !isResumed) saveDraft(initialDraft);
     let savedJson = JSON.stringify(initialDraft);
     return form.subscribe({
