@@ -9,7 +9,6 @@ from cubemark.inspections import listing, submission
 from cubemark.inspections.responses import build_inspection_responses
 from cubemark.inspections.schemas import InspectionCreate, InspectionQuery, InspectionResponse
 from cubemark.models.inspections import Inspection
-from cubemark.models.workspaces import Role
 from cubemark.schemas import Page
 from cubemark.workspaces.access import require_membership, require_record
 
@@ -25,7 +24,7 @@ def submit_inspection(
     body: InspectionCreate, response: Response, session: DatabaseSession, user: CurrentUser
 ) -> InspectionResponse:
     """Store a report, which can never change afterwards. Every damage item needs a photo."""
-    author = require_membership(session, user, body.workspace_id, Role.MEMBER)
+    author = require_membership(session, user, body.workspace_id)
     inspection, is_created = submission.submit_inspection(session, author, body)
     if not is_created:
         response.status_code = status.HTTP_200_OK

@@ -14,8 +14,8 @@ from cubemark.media.photos import attach_photos
 from cubemark.models.activity import ActivityAction
 from cubemark.models.inspections import DamageItem, Inspection
 from cubemark.models.media import PhotoParentType
-from cubemark.models.workspaces import Membership
-from cubemark.workspaces.access import require_branch
+from cubemark.models.workspaces import Membership, Role
+from cubemark.workspaces.access import require_role, resolve_branch
 from cubemark.workspaces.sequence import advance_sequence, lock_workspace
 
 
@@ -23,6 +23,9 @@ def submit_inspection(session: Session, author: Membership, request: InspectionC
     """Return the inspection, and whether this request created it rather than replayed it."""
     lock_workspace(session, request.workspace_id)
     stored_inspection = session.get(Inspection, request.id)
+    # A user who became a viewer after the first attempt must still learn that it succeeded.
+    if stored_inspection is None or stored_inspection.created_by != author.user_id:
+        require_role(author, Role.MEMBER)
     if stored_inspection is None:
         return create_inspection(session, author, request), True
     if stored_inspection.content_sha256 != digest_content(request):
@@ -40,9 +43,8 @@ def digest_content(request: InspectionCreate) -> str:
 
 def create_inspection(session: Session, author: Membership, request: InspectionCreate) -> Inspection:
     check_photos_present(request)
-    if request.branch_id is not None:
-        require_branch(session, request.workspace_id, request.branch_id)
     inspection = build_inspection(author, request, advance_sequence(session, request.workspace_id))
+    inspection.branch = resolve_branch(session, author, request)
     summary = link_measurement(session, inspection, request)
     inspection.measurement_summary = summary.model_dump(mode="json", by_alias=True) if summary else None
     inspection.search_text = build_inspection_search_text(request, summary).encode()
@@ -69,7 +71,6 @@ def build_inspection(author: Membership, request: InspectionCreate, sequence: in
         id=request.id,
         workspace_id=request.workspace_id,
         sequence=sequence,
-        branch_id=request.branch_id,
         shipment_ref=request.shipment_ref,
         notes=request.notes,
         content_sha256=digest_content(request),

@@ -16,6 +16,13 @@ class WorkspaceRecord(Protocol):
     def workspace_id(self) -> UUID: ...
 
 
+class BranchChoice(Protocol):
+    branch_id: UUID | None
+
+    @property
+    def model_fields_set(self) -> set[str]: ...
+
+
 RecordT = TypeVar("RecordT", bound=WorkspaceRecord)
 
 
@@ -82,6 +89,12 @@ def require_branch(session: Session, workspace_id: UUID, branch_id: UUID) -> Bra
     if branch is None:
         raise InvalidInputError("unknown_branch", "branchId is not a branch of this workspace.", "branchId")
     return branch
+
+
+def resolve_branch(session: Session, author: Membership, request: BranchChoice) -> Branch | None:
+    """Return the branch of a new record. An absent `branchId` is the author's default branch, and null is none."""
+    branch_id = request.branch_id if "branch_id" in request.model_fields_set else author.branch_id
+    return require_branch(session, author.workspace_id, branch_id) if branch_id else None
 
 
 def resolve_dim_divisor(session: Session, workspace: Workspace, dim_divisor: int | None) -> int:

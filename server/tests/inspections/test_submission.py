@@ -80,11 +80,26 @@ def test_submission_is_logged_with_its_branch_and_items(team, body):
     assert event["after"] == {"items": [{"type": "crushed", "severity": "severe", "responsibleParty": "carrier"}]}
 
 
+def test_absent_branch_is_the_default_branch_and_null_is_no_branch(team, body):
+    team.owner.patch(team.get_member_path(team.owner), json={"branchId": team.branch_id})
+
+    responses = submit(team, body), submit(team, body, id=str(uuid4()), branchId=None)
+
+    assert [read_json(response)["branchId"] for response in responses] == [team.branch_id, None]
+
+
 def test_replay_returns_the_same_report_and_logs_nothing(team, body):
     first, replay = submit(team, body), submit(team, body)
 
     assert (first.status_code, replay.status_code, replay.json()) == (201, 200, first.json())
     assert len(list_events(team)) == 1
+
+
+def test_replay_succeeds_after_its_author_became_a_viewer(team, body):
+    read_json(team.member.post("/inspections", json=body))
+    team.owner.patch(team.get_member_path(team.member), json={"role": "viewer"})
+
+    assert team.member.post("/inspections", json=body).status_code == 200
 
 
 def test_concurrent_replays_create_one_report(team, body):
