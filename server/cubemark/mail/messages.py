@@ -6,6 +6,7 @@ from email.utils import format_datetime, make_msgid
 from urllib.parse import urlsplit
 from uuid import UUID
 
+from email_validator import validate_email
 from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescape
 from sqlalchemy.orm import Session
 
@@ -86,7 +87,8 @@ def compose_invite(session: Session, settings: Settings, invite_id: UUID) -> Mai
 def render_message(settings: Settings, content: MailContent) -> EmailMessage:
     message = EmailMessage()
     message["From"] = settings.mail_from
-    message["To"] = content.recipient
+    # Not every SMTP server accepts a non-ASCII address. A domain has an ASCII form, and a local part has none.
+    message["To"] = validate_email(content.recipient, check_deliverability=False).ascii_email or content.recipient
     # The email package would decode an RFC 2047 encoded word in a workspace name, line breaks included.
     message["Subject"] = content.subject.replace("=?", "= ?")
     message["Date"] = format_datetime(get_utc_now())

@@ -21,6 +21,8 @@ RETRY_DELAY_STEP = timedelta(seconds=5)
 MAX_RETRY_DELAY = timedelta(minutes=1)
 # The RFC 3463 status class of a permanently invalid address.
 BAD_ADDRESS_STATUS_PREFIX = b"5.1."
+# These can be specific to one message, so they must not delay the others.
+MESSAGE_ERRORS = (smtplib.SMTPRecipientsRefused, smtplib.SMTPDataError, smtplib.SMTPNotSupportedError)
 
 
 def enqueue_mail(session: Session, kind: MailKind, target_id: UUID) -> None:
@@ -30,7 +32,7 @@ def enqueue_mail(session: Session, kind: MailKind, target_id: UUID) -> None:
 
 
 def deliver_due_mail(context: AppContext) -> None:
-    """Send due entries until none is left or one has to be retried."""
+    """Send due entries until none is left or the SMTP server is unavailable."""
     while True:
         with context.session_factory() as session:
             entry = claim_entry(session)
@@ -39,14 +41,14 @@ def deliver_due_mail(context: AppContext) -> None:
 
 
 def deliver_entry(session: Session, context: AppContext, entry: OutboxEntry) -> bool:
-    """Return whether the entry has left the outbox."""
+    """Return whether the next entry is worth trying."""
     try:
         send_entry(session, context, entry)
     except OSError as error:
         logger.warning("Mail %s failed on attempt %d: %r", entry.id, entry.attempt_count, error)
         if not is_permanent_refusal(error):
             schedule_retry(session, entry)
-            return False
+            return isinstance(error, MESSAGE_ERRORS)
     session.execute(delete(OutboxEntry).where(OutboxEntry.id == entry.id))
     session.commit()
     return True

@@ -120,6 +120,24 @@ def test_only_an_unknown_mailbox_ends_the_retries(
     assert is_queued(session, invite) is is_retried
 
 
+def test_refused_recipient_does_not_delay_later_mail(session, smtp_server, deliver_mail, team):
+    smtp_server.recipient_reply = "452 4.2.2 Mailbox full"
+    for _ in range(3):
+        create_invite(team.owner, team.workspace_id)
+
+    deliver_mail()
+
+    assert min(session.scalars(select(OutboxEntry.attempt_count))) >= 1
+
+
+def test_international_domain_needs_no_smtputf8(smtp_server, deliver_mail, team):
+    create_invite(team.owner, team.workspace_id, email="lager@müller.example.com")
+
+    deliver_mail()
+
+    assert [message["To"] for message in smtp_server.messages] == ["lager@xn--mller-kva.example.com"]
+
+
 def test_four_processes_send_each_mail_once(smtp_server, deliver_mail, team):
     recipients = [create_invite(team.owner, team.workspace_id)["email"] for _ in range(6)]
 
