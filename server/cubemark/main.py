@@ -1,6 +1,9 @@
 """The production entry: `uvicorn --factory cubemark.main:create_production_app`."""
 
+import os
 import sys
+from pathlib import Path
+from typing import NoReturn
 
 from fastapi import FastAPI
 from pydantic import ValidationError
@@ -13,18 +16,32 @@ from cubemark.media.storage import DirectoryMediaStorage
 from cubemark.settings import Settings
 
 
+def abort_startup(messages_by_setting: dict[str, str]) -> NoReturn:
+    for name, message in messages_by_setting.items():
+        print(f"{name.upper()}: {message}", file=sys.stderr)
+    # After any other exit code, uvicorn restarts the worker indefinitely.
+    sys.exit(STARTUP_FAILURE)
+
+
 def load_settings() -> Settings:
     """Return the settings, or exit with one line for each invalid variable."""
     try:
         return Settings()
     except ValidationError as error:
-        for item in error.errors():
-            print(f"{str(item['loc'][0]).upper()}: {item['msg'].removeprefix('Value error, ')}", file=sys.stderr)
-        # After any other exit code, uvicorn restarts the worker indefinitely.
-        sys.exit(STARTUP_FAILURE)
+        abort_startup({str(item["loc"][0]): item["msg"].removeprefix("Value error, ") for item in error.errors()})
+
+
+def open_media_storage(directory: Path) -> DirectoryMediaStorage:
+    try:
+        storage = DirectoryMediaStorage(directory)
+    except OSError as error:
+        abort_startup({"media_directory": f"cannot create {directory}: {error.strerror}"})
+    if not os.access(directory, os.W_OK):
+        abort_startup({"media_directory": f"{directory} is not writable for the server's user"})
+    return storage
 
 
 def create_production_app() -> FastAPI:
     configure_logging()
     settings = load_settings()
-    return create_app(settings, SmtpMailer(settings), DirectoryMediaStorage(settings.media_directory))
+    return create_app(settings, SmtpMailer(settings), open_media_storage(settings.media_directory))
