@@ -69,6 +69,13 @@ def normalize_email(email: str) -> str:
     return email.lower()
 
 
+def reject_unix_time(value: object) -> object:
+    """Pydantic would read 20270110 as seconds since 1970."""
+    if isinstance(value, int | float) or (isinstance(value, str) and value.isdecimal()):
+        raise ValueError("Use ISO 8601: 2027-01-10 for a date, and 2027-01-10T14:30:00+01:00 for a time.")
+    return value
+
+
 def check_year(value: date) -> date:
     if not limits.MIN_YEAR <= value.year <= limits.MAX_YEAR:
         raise ValueError(f"The year must be between {limits.MIN_YEAR} and {limits.MAX_YEAR}.")
@@ -100,8 +107,9 @@ OptionalBarcodeType = Annotated[
 OptionalNotes = Annotated[Annotated[str, limit_text(limits.MAX_NOTES_LENGTH)] | None, Sanitized, EmptyAsNone]
 OptionalSearch = Annotated[Annotated[str, limit_text(limits.MAX_SEARCH_LENGTH)] | None, Sanitized, EmptyAsNone]
 
-UtcDatetime = Annotated[AwareDatetime, AfterValidator(check_year), AfterValidator(convert_to_utc)]
-LocalDate = Annotated[date, AfterValidator(check_year)]
+IsoFormat = BeforeValidator(reject_unix_time)
+UtcDatetime = Annotated[AwareDatetime, IsoFormat, AfterValidator(check_year), AfterValidator(convert_to_utc)]
+LocalDate = Annotated[date, IsoFormat, AfterValidator(check_year)]
 
 WorkspaceIdQuery = Annotated[UUID, Query(alias="workspaceId")]
 

@@ -31,11 +31,17 @@ def get_field_name(validation_error: dict[str, Any]) -> str:
     return ".".join(str(part) for part in path) if has_path else str(source)
 
 
+def get_field_message(validation_error: dict[str, Any]) -> str:
+    if validation_error["type"] == "json_invalid":
+        return f"Invalid JSON at character {validation_error['loc'][1] + 1}: {validation_error['ctx']['error']}."
+    # FastAPI leaves a body of any other content type undecoded.
+    if isinstance(validation_error["input"], bytes):
+        return "Send JSON with the header Content-Type: application/json."
+    return str(validation_error["msg"]).removeprefix("Value error, ")
+
+
 def convert_validation_error(error: RequestValidationError) -> DomainError:
-    fields = {
-        get_field_name(item): item["msg"].removeprefix("Value error, ")
-        for item in error.errors()[:MAX_REPORTED_FIELD_COUNT]
-    }
+    fields = {get_field_name(item): get_field_message(item) for item in error.errors()[:MAX_REPORTED_FIELD_COUNT]}
     field_name, field_message = next(iter(fields.items()))
     domain_error = InvalidInputError("invalid_input", f"{field_name}: {field_message}")
     domain_error.fields = fields

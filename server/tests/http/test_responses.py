@@ -47,6 +47,25 @@ def test_malformed_json_is_a_client_error(client, content):
     assert client.post("/auth/login", content=content, headers=JSON_HEADERS).status_code in (400, 422)
 
 
+def test_json_syntax_error_names_its_position(client):
+    response = client.post("/auth/login", content=b'{"email" 1}', headers=JSON_HEADERS)
+
+    assert response.json()["message"] == "body: Invalid JSON at character 10: Expecting ':' delimiter."
+
+
+def test_json_with_the_default_content_type_of_curl_names_the_header(client):
+    response = client.post("/auth/login", content=b"{}", headers={"Content-Type": "application/x-www-form-urlencoded"})
+
+    assert response.json()["message"] == "body: Send JSON with the header Content-Type: application/json."
+
+
+@pytest.mark.parametrize("captured_at", [20270110, "20270110"])
+def test_date_without_separators_is_not_read_as_unix_time(user, captured_at):
+    response = user.post("/measurements", json=build_measurement(user.personal_workspace_id, capturedAt=captured_at))
+
+    assert list(response.json()["fields"]) == ["capturedAt"]
+
+
 def test_declared_oversized_body_is_refused_without_reading_it(client):
     headers = {**JSON_HEADERS, "Content-Length": str(MAX_JSON_BODY_BYTES + 1)}
 
