@@ -34,8 +34,8 @@ def store_upload(session: Session, storage: MediaStorage, workspace_id: UUID, co
 
 
 def report_storage_error(error: OSError) -> DomainError:
-    """Log a failed write, and return the retryable error for the client."""
-    logger.error("Storing an upload failed: %s", error)
+    """Log a failed read or write, and return the retryable error for the client."""
+    logger.error("The media storage failed: %s", error)
     if error.errno in STORAGE_FULL_ERRORS:
         return StorageFullError()
     return ServiceUnavailableError("The media storage is unavailable. Try again.")
@@ -60,7 +60,10 @@ def upsert_file(session: Session, workspace_id: UUID, upload: ValidatedUpload) -
 
 
 def read_content(storage: MediaStorage, file: MediaFile, size: MediaSize) -> bytes:
-    content = storage.read_file(file, size)
+    try:
+        content = storage.read_file(file, size)
+    except OSError as error:
+        raise report_storage_error(error) from error
     if content is None:
         raise NotFoundError(message=f"The file has no {size} content.")
     return content

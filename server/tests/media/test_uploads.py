@@ -152,3 +152,13 @@ def test_full_volume_is_reported_and_leaves_no_partial_file(context, user, monke
 
     assert read_error(upload(user, build_image())) == (507, "storage_full")
     assert list_stored_files(context, user.personal_workspace_id) == []
+
+
+def test_unreadable_volume_gives_a_retryable_error(context, user, monkeypatch):
+    def raise_io_error(*arguments):
+        raise OSError(errno.EIO, "Input/output error")
+
+    file_key = upload_file(user, user.personal_workspace_id)
+    monkeypatch.setattr(context.media_storage, "read_file", raise_io_error)
+
+    assert read_error(user.get(f"/media/{file_key}")) == (503, "service_unavailable")
