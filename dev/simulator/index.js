@@ -1,7 +1,8 @@
 /**
  * Seeded depth-scene simulator. It has no dependencies and runs in Node, a browser and Hermes.
  *
- *   const scene = createScene({ category: "box-floor", seed: 1, dimensionsCm: { lengthCm: 50, widthCm: 40, heightCm: 30 } });
+ *   const dimensionsCm = { lengthCm: 50, widthCm: 40, heightCm: 30 };
+ *   const scene = createScene({ category: "box-floor", seed: 1, dimensionsCm });
  *   const frame = renderSceneFrame(scene, timeMs);
  *
  * To draw a matching picture, draw `scene.objects` (see primitives.js) from `getCameraPose(scene, timeMs)`.

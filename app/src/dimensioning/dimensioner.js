@@ -78,8 +78,9 @@ function isAimedAtSession(point, { scan, unconfirmedFrameCount }) {
 
 /** Creates the stateful engine for `mode`: "box", "irregular" or "pallet". See index.js. */
 export function createDimensioner({ mode }) {
-  if (!Object.keys(SCAN_FACTORIES).includes(mode))
+  if (!Object.keys(SCAN_FACTORIES).includes(mode)) {
     throw new Error(`Unknown mode "${mode}"; expected box, irregular or pallet`);
+  }
   let selectedTarget = null;
   let session = null;
   let trackingEpoch;
@@ -111,7 +112,9 @@ export function createDimensioner({ mode }) {
       if (session === null) startSession(selectedTarget);
       return;
     }
-    if (session?.scan.getMeasurement()?.isLocked) return;
+    // A box takes only a few frames to measure again, so the next one is picked up as soon as this one is stale.
+    const isReleased = mode === "box" && session?.unconfirmedFrameCount >= STALE_FRAME_COUNT;
+    if (session?.scan.getMeasurement()?.isLocked && !isReleased) return;
     const crosshairPoint = pickPixel(camera, { u: (camera.width - 1) / 2, v: (camera.height - 1) / 2 });
     if (crosshairPoint && !(session && isAimedAtSession(crosshairPoint, session))) startSession(crosshairPoint);
   }

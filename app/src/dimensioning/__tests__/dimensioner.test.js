@@ -21,6 +21,16 @@ describe("tracking", () => {
     expect(dimensioner.addFrame(cartonFrames[0]).quality).toBe("good");
   });
 
+  test("an unreported 6 cm jump in tracking is not measured as a larger object", () => {
+    const scene = createScene({ category: "irregular-drum", seed: 1 });
+    const frames = renderScan(scene, { frameCount: 8 });
+    const shiftedFrames = frames.slice(0, 3).map(({ cameraToWorld, ...frame }) => ({
+      ...frame,
+      cameraToWorld: cameraToWorld.map((value, index) => (index === 12 || index === 14 ? value + 0.042 : value)),
+    }));
+    expect(scanScene(scene, [...frames, ...shiftedFrames]).estimate.quality).toBe("poor");
+  });
+
   test("a new tracking epoch discards the accumulated views", () => {
     const scene = createScene({ category: "irregular-drum", seed: 1 });
     const frames = renderScan(scene, { frameCount: 8 }).map((frame) => ({ ...frame, trackingEpoch: 1 }));
@@ -51,6 +61,12 @@ describe("choosing the object", () => {
   test("a locked object is kept when the crosshair leaves it", () => {
     const dimensioner = feedFrames([cartonFrame, cartonFrame, cartonFrame, smallFrame]);
     expect(getWorstErrorCm(dimensioner.getEstimate().box, CARTON_CM)).toBeLessThan(1.5);
+  });
+
+  test("a locked box that has left the view gives way to the one under the crosshair", () => {
+    const closeUpFrame = renderDepthFrame(scene, createPortraitPose(toWorld([0.5, 0.7, 0.4]), smallTop));
+    const dimensioner = feedFrames([cartonFrame, cartonFrame, cartonFrame, ...new Array(11).fill(closeUpFrame)]);
+    expect(getWorstErrorCm(dimensioner.getEstimate().box, SMALL_CM)).toBeLessThan(1);
   });
 
   test("setTarget on another object starts again", () => {

@@ -41,15 +41,12 @@ export function alignSides(observation, reference) {
  */
 function fuseAxis(alignedSides, reference, axis) {
   const sideIndices = [axis, axis + 2];
-  const latestSides = sideIndices.map((index) =>
-    alignedSides
-      .map((sides) => sides[index])
-      .filter((side) => !side.reason)
-      .pop(),
+  const newestFirst = alignedSides.slice().reverse();
+  const latestSides = sideIndices.map(
+    (index) => (newestFirst.find((sides) => !sides[index].reason) ?? newestFirst[0])[index],
   );
-  const missingIndex = latestSides.indexOf(undefined);
-  if (missingIndex >= 0)
-    return { offsets: [0, 0], reason: alignedSides[alignedSides.length - 1][sideIndices[missingIndex]].reason };
+  const missingSide = latestSides.find((side) => side.reason);
+  if (missingSide) return { offsets: [0, 0], reason: missingSide.reason };
   const offsets = sideIndices.map((sideIndex, index) =>
     getSideOffset(getSide(reference, sideIndex), latestSides[index]),
   );

@@ -115,8 +115,8 @@ function fitBackground(readSample, departure) {
 }
 
 /**
- * Locates the crease where the profile's plane meets the plane `line`. A gap before the crease adds a triangular bump to
- * the residual, which smear flattens but does not remove, so the area under the residual gives `squaredGap`.
+ * Locates the crease where the profile's plane meets the plane `line`. A gap before the crease adds a triangular
+ * bump to the residual, which smear flattens but does not remove, so the area under the residual gives `squaredGap`.
  * Smear of variance s lowers that figure by s: a crease with no gap gives -s.
  */
 function locateCrease(readSample, departure, line) {

@@ -107,7 +107,7 @@ export function collectTopEdgeEvidence(context, side, probeCount) {
   return summarizeProbes(context, side, probes, stepM);
 }
 
-/** Locates a hidden `side` from the end of an adjacent visible face, or returns null when that cannot beat `topSigmaM`. */
+/** Locates a hidden `side` from the end of an adjacent visible face, or gives null if that cannot beat `topSigmaM`. */
 export function collectCornerEvidence(context, side, topSigmaM) {
   const { camera, top, sides } = context;
   const faceSide = sides.find(

@@ -9,7 +9,7 @@ export function toCoordinates({ x, y, z }) {
 }
 
 /** Metres to centimetres, rounded to 0.1 mm. */
-export function toCentimeters(meters) {
+function toCentimeters(meters) {
   return Math.round(meters * 10000) / 100;
 }
 

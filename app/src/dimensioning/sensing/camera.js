@@ -9,7 +9,7 @@ const MIN_FOCAL_LENGTH_PX = 10;
 const MAX_AXIS_ERROR = 0.01;
 const MIN_PROJECTION_DEPTH_M = 0.01;
 
-export function computeDotProduct(a, b) {
+function computeDotProduct(a, b) {
   return a.x * b.x + a.y * b.y + a.z * b.z;
 }
 

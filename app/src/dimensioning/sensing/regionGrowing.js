@@ -3,7 +3,7 @@ const ROW_STEPS = [0, 0, 1, -1];
 const MEMBER = 1;
 const REJECTED = 2;
 const UNREADABLE = 3;
-// A region this close to the image border may continue beyond it. Some sensors leave the border itself empty.
+// A region this close to the image border may continue beyond it.
 const BORDER_MARGIN_PX = 2;
 const OVERFLOW_STRIDE_INCREMENT = 3;
 // A seed moves to the nearest lattice pixel, which must not lie across an edge from it.
@@ -14,7 +14,8 @@ const MIN_UNCERTAIN_GAP_DEPTH_MM = 100;
 
 /**
  * Calls `growAtStride(stride)` at the stride that `expectedAreaPx` suggests for `targetCount` surfels, and again if the
- * count falls outside its limits, which bounds the cost of a frame. Returns null, or the region with `stride` and `areaPx`.
+ * count falls outside its limits, which bounds the cost of a frame.
+ * Returns null, or the region with `stride` and `areaPx`.
  */
 export function growSampledRegion(expectedAreaPx, { minCount, targetCount, maxCount }, growAtStride) {
   let stride = Math.max(1, Math.round(Math.sqrt(expectedAreaPx / targetCount)));
@@ -33,15 +34,17 @@ export function growSampledRegion(expectedAreaPx, { minCount, targetCount, maxCo
 /**
  * Grows a region over the pixel lattice of spacing `stride` that passes through `seed`. Only visited pixels are read.
  * `isMember(surfel)` tests a surfel, and `isConnected(from, to)` a step between two members. Growth crosses up to
- * `maxHolePx` of unreadable pixels, and stops near `maxCount` surfels. Returns { surfels, boundary, touchesBorder, hasCrossedHole, growFrom(seed) }, where each entry
- * of `boundary` is { surfel, stepU, stepV }: a member and the direction of a neighbour that is not one.
+ * `maxHolePx` of unreadable pixels, and stops near `maxCount` surfels.
+ * Returns { surfels, boundary, touchesBorder, hasCrossedHole, growFrom(seed) }. Each entry of `boundary` is
+ * { surfel, stepU, stepV }: a member and the direction of a neighbour that is not one.
  */
 export function growRegion(camera, seed, { stride, readSurfel, isMember, isConnected, maxHolePx, maxCount }) {
   const { width, height, depthMm, confidence } = camera;
   const states = new Uint8Array(width * height);
   const surfels = [];
   const boundary = [];
-  const margin = BORDER_MARGIN_PX;
+  const maxU = width - BORDER_MARGIN_PX;
+  const maxV = height - BORDER_MARGIN_PX;
   const region = { surfels, boundary, touchesBorder: false, hasCrossedHole: false, growFrom };
 
   /** Whether a pixel between two surfels lies well behind both, as in the narrow gap between two boxes. */
@@ -61,7 +64,7 @@ export function growRegion(camera, seed, { stride, readSurfel, isMember, isConne
     for (let distance = stride; distance <= stride + maxHolePx; distance += stride) {
       const u = from.u + stepU * distance;
       const v = from.v + stepV * distance;
-      if (u < margin || v < margin || u >= width - margin || v >= height - margin) {
+      if (u < BORDER_MARGIN_PX || v < BORDER_MARGIN_PX || u >= maxU || v >= maxV) {
         region.touchesBorder = true;
         return false;
       }
@@ -78,8 +81,7 @@ export function growRegion(camera, seed, { stride, readSurfel, isMember, isConne
         states[index] = REJECTED;
         return false;
       }
-      if (!isConnected(from, surfel) || (distance > 1 && hasGapBetween(from, surfel, stepV * width + stepU)))
-        return false;
+      if (!isConnected(from, surfel) || hasGapBetween(from, surfel, stepV * width + stepU)) return false;
       if (distance > stride) region.hasCrossedHole = true;
       states[index] = MEMBER;
       surfels.push(surfel);

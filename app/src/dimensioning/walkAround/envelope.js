@@ -1,5 +1,5 @@
 /**
- * A robust maximum of `values`, or -Infinity for fewer than two. The largest value is ignored as a possible stray.
+ * A robust maximum `value` of `values`: -Infinity for fewer than two. The largest value is ignored as a possible stray.
  * On a flat face, where `flatCount` or more values lie within `bandM` of the maximum, the maximum is a noise peak and
  * their mean is returned. On a tip or a curve few values do, and the result stays near the maximum.
  */
@@ -12,7 +12,7 @@ export function computeUpperEnvelope(values, bandM, flatCount) {
     secondLargest = Math.min(value, largest);
     largest = Math.max(value, largest);
   }
-  if (secondLargest === -Infinity) return { value: -Infinity, flatness: 0 };
+  if (secondLargest === -Infinity) return { value: -Infinity, flatness: 0, count: 0 };
   const min = secondLargest - bandM;
   const max = secondLargest + bandM;
   let sum = 0;
@@ -24,5 +24,5 @@ export function computeUpperEnvelope(values, bandM, flatCount) {
     count++;
   }
   const flatness = Math.min(1, count / flatCount) ** 2;
-  return { value: secondLargest + flatness * (sum / count - secondLargest), flatness };
+  return { value: secondLargest + flatness * (sum / count - secondLargest), flatness, count };
 }

@@ -1,4 +1,4 @@
-// A reading is one view's measure of how far the object extends in one direction: { value, sigmaM }.
+// A reading is one view's measure of how far the object extends in one direction: { value, sigmaM, isFrontal, isWide }.
 import { getHorizontalDistance, getSideOffset } from "../geometry/rectangle.js";
 import { clampValue } from "../geometry/statistics.js";
 import { getExposure } from "../viewpoints.js";
@@ -21,6 +21,8 @@ const SILHOUETTE_SIGMA_PX = 0.4;
 const SILHOUETTE_DEPTH_SIGMA_PX = 3;
 const MAX_SURFACE_EROSION_PX = 2;
 const NARROW_TOP_SIGMA_PX = 0.8;
+// A part at least this wide cannot be missed by a view that faces it.
+const MIN_WIDE_PX = 12;
 const MIN_PART_OFFSET_PX = 3;
 
 function createReading({ pixelSizeM }, value, sigmaPx) {
@@ -54,8 +56,9 @@ export function readSideExtent(outline, side, hasTips) {
   const erosionM = hasTips ? getTipErosion(outline) : 0;
   if (exposure > MIN_FRONT_EXPOSURE) {
     const faceCount = Math.max(flatCount, (MIN_FLAT_SIDE_SHARE * 2 * side.halfLength) / spacingM);
-    const { value, flatness } = computeUpperEnvelope(front.map(getOffset), bandM, faceCount);
-    return createReading(outline, value + (1 - flatness) * erosionM, TIP_SIGMA_PX * (1 - flatness));
+    const { value, flatness, count } = computeUpperEnvelope(front.map(getOffset), bandM, faceCount);
+    const reading = createReading(outline, value + (1 - flatness) * erosionM, TIP_SIGMA_PX * (1 - flatness));
+    return reading && { ...reading, isFrontal: true, isWide: count * outline.stride >= MIN_WIDE_PX };
   }
   const depthSigmaPx = SILHOUETTE_DEPTH_SIGMA_PX * Math.abs(exposure);
   const silhouetteBandM = (SILHOUETTE_BAND_PX + depthSigmaPx) * pixelSizeM;
@@ -69,8 +72,9 @@ export function readTopExtent(outline, rectangle) {
   const riseM = cameraPosition.y - surfaceTopM;
   const exposure = riseM / Math.hypot(riseM, getHorizontalDistance(rectangle, cameraPosition));
   // The end of a rod is too narrow for surfels, and too narrow for its silhouette to overshoot.
-  if (hasNarrowTop && exposure > MIN_TOP_EXPOSURE)
+  if (hasNarrowTop && exposure > MIN_TOP_EXPOSURE) {
     return createReading(outline, Math.max(surfaceTopM, silhouetteTopM), NARROW_TOP_SIGMA_PX);
+  }
   if (exposure > MIN_TOP_EXPOSURE || silhouetteTopM < surfaceTopM) return createReading(outline, surfaceTopM, 0);
   // Of a top at a grazing angle, the surfels miss the rim and the silhouette overshoots it.
   const erosionM = Math.min(silhouetteTopM - surfaceTopM, MAX_SURFACE_EROSION_PX * pixelSizeM);
