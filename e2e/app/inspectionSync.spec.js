@@ -46,7 +46,7 @@ test("a report is submitted and exported offline, then arrives with its measurem
   await saveManualMeasurement(page, "PO-48213");
   await inspectOpenMeasurement(page);
 
-  await expect(getVisibleText(page, "Still to upload: its measurement, 2 photos, the report.")).toBeVisible();
+  await expect(getVisibleText(page, "Still to upload: the report, with its measurement and 2 photos.")).toBeVisible();
   const pdf = await exportPdf(page);
   expect(pdf.imageSizes).toHaveLength(2);
   expect(pdf.text).toContain("50 × 40 × 30 cm");
@@ -136,8 +136,8 @@ test("a slow upload shows what is still uploading", async ({ page, request }) =>
 
   await submitInspection(page);
 
-  await expect(getVisibleText(page, "Still to upload: 2 photos, the report.")).toBeVisible();
-  await expect(getVisibleText(page, "Still to upload: 1 photo, the report.")).toBeVisible();
+  await expect(getVisibleText(page, "Still to upload: the report, with 2 photos.")).toBeVisible();
+  await expect(getVisibleText(page, "Still to upload: the report, with 1 photo.")).toBeVisible();
   await expect(getSyncedBadge(page)).toBeVisible();
   await expect(getVisibleText(page, "Still to upload")).toHaveCount(0);
 });

@@ -64,7 +64,7 @@ test("a cold start without a connection keeps the records and the queue", async 
 
   await page.reload();
   await getButton(page, "History").click();
-  await expect(getVisibleText(page, "Showing only the records stored on this phone.")).toBeVisible();
+  await expect(getVisibleText(page, "Showing only the records stored on this device.")).toBeVisible();
   await expect(getRow(page, "PO-")).toHaveCount(2);
   await getButton(page, "Back").click();
   await getBanner(page, "Offline · 1 item queued").click();

@@ -95,7 +95,7 @@ test("export stops with a message while a photo is neither on the phone nor reac
 
   await pressButton(page, "Export PDF");
 
-  await expect(getVisibleText(page, "Photo 1 isn't on this phone and couldn't be downloaded.")).toBeVisible();
+  await expect(getVisibleText(page, "Photo 1 isn't on this device and couldn't be downloaded.")).toBeVisible();
   expect(downloads).toEqual([]);
   await reconnectApi(page);
   expect((await exportPdf(page)).imageSizes).toHaveLength(1);

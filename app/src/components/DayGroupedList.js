@@ -63,7 +63,7 @@ function OfflineNotice({ error }) {
   const title = error?.status ? "The server has a problem" : "Offline";
   return (
     <View style={styles.notice}>
-      <Banner icon="cloud-offline-outline" title={title} message="Showing only the records stored on this phone." />
+      <Banner icon="cloud-offline-outline" title={title} message="Showing only the records stored on this device." />
     </View>
   );
 }

@@ -68,6 +68,5 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   emptyInput: { fontWeight: "400" },
-  emptyInput: { fontWeight: "400" },
   multilineInput: { minHeight: scaleSize(88), paddingVertical: spacing.md, textAlignVertical: "top" },
 });

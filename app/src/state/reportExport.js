@@ -7,10 +7,10 @@ import { useDeviceAdapters } from "./services.js";
 import { useUnits, useWorkspace } from "./workspace.js";
 
 function describeExportError(error) {
-  if (!(error instanceof PhotoUnavailableError)) return "Check that this phone has free storage, then try again.";
-  if (error.cause?.code === "file_missing") return `Photo ${error.photoNumber} is missing from this phone's storage.`;
+  if (!(error instanceof PhotoUnavailableError)) return "Check that this device has free storage, then try again.";
+  if (error.cause?.code === "file_missing") return `Photo ${error.photoNumber} is missing from this device's storage.`;
   const advice = error.cause?.isUnreachable ? "Connect and try again." : describeError(error.cause);
-  return `Photo ${error.photoNumber} isn't on this phone and couldn't be downloaded. ${advice}`;
+  return `Photo ${error.photoNumber} isn't on this device and couldn't be downloaded. ${advice}`;
 }
 
 /**

@@ -7,6 +7,6 @@ export function ReportUnavailableState({ status, onRetry }) {
     const message = "It was discarded before it reached the server, or you no longer have access to it.";
     return <EmptyState icon="clipboard-outline" tone="neutral" title="Report not found" message={message} />;
   }
-  const message = "It isn't on this phone. Check your connection and try again.";
+  const message = "It isn't on this device. Check your connection and try again.";
   return <ErrorState title="Couldn't load the report" message={message} onRetry={onRetry} />;
 }

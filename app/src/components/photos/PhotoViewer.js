@@ -24,7 +24,7 @@ function FullPhoto({ photo, label, onSwipe }) {
     <View style={styles.state}>
       <Icon name="cloud-offline-outline" size={40} color={colors.inverseMutedText} />
       <AppText variant="title" color={colors.inverseText} align="center">
-        This photo isn’t on this phone
+        This photo isn’t on this device
       </AppText>
       <AppText color={colors.inverseMutedText} align="center">
         Open it again when you have a connection.

@@ -18,7 +18,7 @@ const LAUNCH_FAILURE_MESSAGES = {
 function describeImportProblem({ failedCount, excessCount }) {
   if (failedCount > 0) {
     const countText = formatCount(failedCount, "photo");
-    return `${countText} couldn't be added. The file may be damaged, or this phone's storage may be full.`;
+    return `${countText} couldn't be added. The file may be damaged, or this device's storage may be full.`;
   }
   return excessCount > 0 ? `${formatCount(excessCount, "photo")} didn't fit within the limit.` : null;
 }

@@ -8,7 +8,7 @@ const MEASUREMENT_ACTION_LABELS = {
 };
 
 const DISCARD_MESSAGES = {
-  create: "It exists only on this phone and will be lost for good.",
+  create: "It exists only on this device and will be lost for good.",
   update: "Your changes will be lost. The version on the server stays.",
   delete: "The measurement will not be deleted.",
 };

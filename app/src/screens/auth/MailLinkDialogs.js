@@ -52,8 +52,7 @@ export function InviteLinkDialog({ token, onSignUp, onClose }) {
       <ConfirmDialog
         isVisible
         icon="alert-circle-outline"
-        tone="warning"
-        title="Can't open this invite"
+        title="Couldn't open this invite"
         message={describeError(preview.error)}
         confirmTitle="Try again"
         cancelTitle="Close"

@@ -72,7 +72,7 @@ export function HomeNotices() {
         <Banner
           tone="danger"
           title="You were removed from this workspace"
-          message="Your unsent work is still on this phone. Export it before you discard it."
+          message="Your unsent work is still on this device. Export it before you discard it."
         />
       )}
       {refusedCount > 0 && (

@@ -16,14 +16,14 @@ function UploadNotice({ inspection }) {
   const pendingParts = [
     isMeasurementQueued && "its measurement",
     entry.pendingFileCount > 0 && formatCount(entry.pendingFileCount, "photo"),
-    "the report",
-  ];
+  ].filter(Boolean);
+  const attachmentText = pendingParts.length > 0 ? `, with ${pendingParts.join(" and ")}` : "";
   return (
     <Banner
       tone={isOffline ? "warning" : "primary"}
       icon={isOffline ? "cloud-offline-outline" : "cloud-upload-outline"}
       title={isOffline ? "Saved, waiting for a connection" : "Uploading"}
-      message={`Still to upload: ${pendingParts.filter(Boolean).join(", ")}.`}
+      message={`Still to upload: the report${attachmentText}.`}
     />
   );
 }

@@ -136,7 +136,7 @@ export function InspectionForm({ initialDraft, isResumed }) {
           />
         </Card>
         <AppText variant="caption" color={colors.mutedText} align="center">
-          Your draft is saved on this phone as you go.
+          Your draft is saved on this device as you go.
         </AppText>
       </View>
       {submission && (

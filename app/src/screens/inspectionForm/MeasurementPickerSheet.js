@@ -16,7 +16,7 @@ function NoResults({ isSearching, isLocalOnly }) {
     const message = "You can submit the inspection without one.";
     return <EmptyState icon="cube-outline" title="No measurements yet" message={message} />;
   }
-  const message = isLocalOnly ? "Only this phone's records were searched." : "Check the reference or barcode.";
+  const message = isLocalOnly ? "Only this device's records were searched." : "Check the reference or barcode.";
   return <EmptyState icon="search-outline" tone="neutral" title="No matches" message={message} />;
 }
 

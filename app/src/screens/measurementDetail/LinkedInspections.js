@@ -23,7 +23,7 @@ export function LinkedInspections({ measurement: { id: measurementId, hasDamage 
       {isEmpty && status !== "loading" && (
         <Banner
           icon="cloud-offline-outline"
-          title="The damage report isn't on this phone"
+          title="The damage report isn't on this device"
           message="Connect, then tap to try again."
           onPress={refresh}
         />

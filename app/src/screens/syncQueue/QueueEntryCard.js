@@ -13,7 +13,7 @@ import { useWorkspace } from "../../state/workspace.js";
 import { spacing } from "../../theme/index.js";
 
 const BADGES_BY_STATE = {
-  waiting: { label: "Waiting", tone: "neutral" },
+  waiting: { label: "Queued", tone: "neutral" },
   uploading: { label: "Uploading", tone: "primary" },
   refused: { label: "Not sent", tone: "danger" },
 };

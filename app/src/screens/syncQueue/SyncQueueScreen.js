@@ -32,7 +32,7 @@ function OfflineNotice() {
       <Banner
         icon="cloud-offline-outline"
         title="Can't reach the server"
-        message="Keep working. Everything is saved on this phone, and is sent when the connection is back."
+        message="Keep working. Everything is saved on this device, and is sent when the connection is back."
       />
     </View>
   );
@@ -77,7 +77,7 @@ export function SyncQueueScreen() {
             icon="cloud-done-outline"
             tone="success"
             title="Nothing left to send"
-            message="Everything that you saved on this phone has reached the server."
+            message="Everything that you saved on this device has reached the server."
           />
         }
       />

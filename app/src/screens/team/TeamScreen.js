@@ -44,7 +44,7 @@ export function TeamScreen({ navigation }) {
     return (
       <Screen title="Team">
         {invites.isError ? (
-          <ErrorState title="Can't load the team" error={invites.error} onRetry={refreshInvites} />
+          <ErrorState title="Couldn't load the team" error={invites.error} onRetry={refreshInvites} />
         ) : (
           <SkeletonRows rowCount={4} />
         )}

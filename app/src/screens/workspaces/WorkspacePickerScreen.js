@@ -62,7 +62,9 @@ export function WorkspacePickerScreen({ navigation }) {
   }
 
   function handleWorkspacePress(workspace) {
-    openWorkspace(workspace.id).catch((error) => showErrorToast(`Can't open ${workspace.name}`, describeError(error)));
+    openWorkspace(workspace.id).catch((error) =>
+      showErrorToast(`Couldn't open ${workspace.name}`, describeError(error)),
+    );
   }
 
   return (

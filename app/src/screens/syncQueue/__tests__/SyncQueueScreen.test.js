@@ -50,7 +50,7 @@ test("Discard drops a record only after confirmation", async () => {
   await renderRefusedMeasurement();
 
   await pressLastButton("Discard");
-  expect(screen.getByText("It exists only on this phone and will be lost for good.")).toBeOnTheScreen();
+  expect(screen.getByText("It exists only on this device and will be lost for good.")).toBeOnTheScreen();
   await pressLastButton("Discard");
 
   expect(screen.getByText("Nothing left to send")).toBeOnTheScreen();
