@@ -19,6 +19,7 @@ import { useIsImportingPhotos } from "../../components/photos/usePhotoImport.js"
 import { Screen } from "../../components/Screen.js";
 import { FormTextField } from "../../components/TextField.js";
 import { DuplicateNotice } from "./DuplicateNotice.js";
+import { InvalidFieldsNotice } from "./InvalidFieldsNotice.js";
 import { ReviewFields, setBarcode } from "./ReviewFields.js";
 import { useReviewForm } from "./useReviewForm.js";
 import { useSaveAndLeave } from "./useSaveAndLeave.js";
@@ -113,6 +114,7 @@ export function ReviewForm({ title, isNew = false, measurement, savedForm, onFor
       footer={
         <>
           <DuplicateNotice control={form.control} measurementId={measurement.id} units={units} />
+          <InvalidFieldsNotice control={form.control} />
           <SaveButtons isNew={isNew} status={status} error={error} onSubmit={submitForm} />
         </>
       }

@@ -72,6 +72,18 @@ test("an ambiguous weight is shown as it was read", async () => {
   expect(screen.getByText("Read as 1250 kg")).toBeOnTheScreen();
 });
 
+test("a blocked save names its fields beside the buttons, until they are corrected", async () => {
+  await renderCapture();
+  await typeText("Actual weight", "12abc");
+  await typeText("Notes", "x".repeat(2001));
+
+  await pressButton("Save");
+  expect(screen.getByText("Not saved. Check Actual weight, Notes.")).toBeOnTheScreen();
+
+  await typeText("Notes", "");
+  expect(screen.getByText("Not saved. Check Actual weight.")).toBeOnTheScreen();
+});
+
 test("an invalid weight shows no chargeable weight, and is not saved", async () => {
   const { server } = await renderCapture();
 
