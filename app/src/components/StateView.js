@@ -1,4 +1,5 @@
 import { describeError } from "@cubemark/common/api/errorMessages";
+import { useNavigation } from "@react-navigation/native";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { colors, radii, scaleSize, spacing, tones } from "../theme/index.js";
@@ -20,6 +21,16 @@ export function EmptyState({ icon, tone = "primary", title, message, children })
       </AppText>
       {children && <View style={styles.actions}>{children}</View>}
     </View>
+  );
+}
+
+/** Stands in for a record that no longer exists, and leads back. */
+export function MissingState({ icon, title, message }) {
+  const navigation = useNavigation();
+  return (
+    <EmptyState icon={icon} tone="neutral" title={title} message={message}>
+      <Button title="Go back" variant="tinted" onPress={navigation.goBack} />
+    </EmptyState>
   );
 }
 

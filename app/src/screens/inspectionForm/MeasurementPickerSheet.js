@@ -21,9 +21,9 @@ function NoResults({ isSearching, isLocalOnly }) {
 }
 
 function Results({ filters, onSelect }) {
-  const { items, status, isLocalOnly, hasMore, isLoadingMore, loadMore, refresh } = useMeasurementList(filters);
+  const { items, status, error, isLocalOnly, hasMore, isLoadingMore, loadMore, refresh } = useMeasurementList(filters);
   if (status === "loading") return <SkeletonRows />;
-  if (status === "error") return <ErrorState title="Couldn't load measurements" onRetry={refresh} />;
+  if (status === "error") return <ErrorState title="Couldn't load measurements" error={error} onRetry={refresh} />;
   if (items.length === 0) {
     return <NoResults isSearching={Boolean(filters.search || filters.barcode)} isLocalOnly={isLocalOnly} />;
   }

@@ -2,9 +2,8 @@ import { formatDimensions, formatWeight } from "@cubemark/common/units";
 import { CommonActions, StackActions, useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
-import { Button } from "../../components/Button.js";
 import { Screen } from "../../components/Screen.js";
-import { EmptyState } from "../../components/StateView.js";
+import { MissingState } from "../../components/StateView.js";
 import { useDraftActions } from "../../state/drafts.js";
 import { useMeasurementActions } from "../../state/measurements.js";
 import { useCapturePreferences } from "../../state/preferences.js";
@@ -65,15 +64,16 @@ function DraftReview({ draft }) {
 }
 
 export function NewReview({ draftId }) {
-  const navigation = useNavigation();
   const { getDraft } = useDraftActions("measurement");
   const [draft] = useState(() => getDraft(draftId));
   if (draft) return <DraftReview draft={draft} />;
   return (
     <Screen title={TITLE}>
-      <EmptyState icon="cube-outline" title="Nothing to review" message="This capture was already saved or discarded.">
-        <Button title="Go back" variant="tinted" onPress={navigation.goBack} />
-      </EmptyState>
+      <MissingState
+        icon="cube-outline"
+        title="Nothing to review"
+        message="This capture was already saved or discarded."
+      />
     </Screen>
   );
 }

@@ -72,6 +72,14 @@ test("a printer failure is shown", async () => {
   expect(screen.getByText("The PDF wasn't exported")).toBeOnTheScreen();
 });
 
+test("a missing report leads back", async () => {
+  const { navigation } = await renderDetail({ params: { inspectionId: createTestId() } });
+
+  fireEvent.press(screen.getByRole("button", { name: "Go back" }));
+
+  expect(navigation.getCurrentRoute().name).toBe("Previous");
+});
+
 test.each([
   [false, "Report not found"],
   [true, "Couldn't load the report"],

@@ -71,7 +71,7 @@ test("a record whose upload failed is sent by Retry", async () => {
 test("says so when the record was deleted", async () => {
   await renderDetail(buildMeasurement({ deleted: true }));
 
-  expect(screen.getByText("This measurement is gone")).toBeOnTheScreen();
+  expect(screen.getByText("Measurement not found")).toBeOnTheScreen();
 });
 
 test("reports an export that fails", async () => {
