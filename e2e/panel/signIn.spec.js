@@ -45,6 +45,14 @@ test("a password opens the owner's company", async ({ page }) => {
   await expect(getButton(page, "Workspace: Northgate Freight")).toBeVisible();
 });
 
+test("an empty form puts the focus on its first field", async ({ page }) => {
+  await page.goto(getPanelUrl());
+  await getButton(page, "Sign in").click();
+
+  await expect(getField(page, "Password")).toHaveAccessibleDescription("Enter your password.");
+  await expect(getField(page, "Email")).toBeFocused();
+});
+
 test("a wrong password is refused", async ({ page }) => {
   const { owner } = await createCompany();
   await page.goto(getPanelUrl());

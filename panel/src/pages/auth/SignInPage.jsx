@@ -33,8 +33,8 @@ function requestLink(email) {
   return api.requestMagicLink({ email, client: "panel" });
 }
 
-function EmailField({ form }) {
-  return <TextField label="Email" type="email" autoComplete="username" autoFocus {...form.getFieldProps("email")} />;
+function EmailField(props) {
+  return <TextField label="Email" type="email" autoComplete="username" autoFocus {...props} />;
 }
 
 function PasswordStep({ email, onChange }) {
@@ -51,7 +51,7 @@ function PasswordStep({ email, onChange }) {
     >
       {isExpired && <Notice tone="warning">Your session has ended. Sign in to continue where you were.</Notice>}
       <AuthForm form={form} mutation={mutation} submitLabel="Sign in">
-        <EmailField form={form} />
+        <EmailField {...form.getFieldProps("email")} />
         <TextField
           label="Password"
           type="password"
@@ -79,7 +79,7 @@ function EmailStep({ email, isResettingPassword, onChange }) {
   return (
     <AuthCard {...(isResettingPassword ? RESET_TEXTS : LINK_TEXTS)}>
       <AuthForm form={form} mutation={mutation} submitLabel="Send email">
-        <EmailField form={form} />
+        <EmailField {...form.getFieldProps("email")} />
       </AuthForm>
       <Button variant="quiet" onClick={() => onChange({ step: "password", email: form.getValues("email") })}>
         Back to sign in
