@@ -3,12 +3,12 @@
 import secrets
 from dataclasses import dataclass
 from datetime import timedelta
-from hashlib import sha256
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import delete, literal, select
 from sqlalchemy.orm import Session
 
+from cubemark.auth.credentials import digest_token
 from cubemark.clock import get_utc_now
 from cubemark.context import AppContext
 from cubemark.errors import InvalidInputError, NotFoundError
@@ -46,7 +46,7 @@ def create_download_token(session: Session, membership: Membership, request: Exp
         raise InvalidInputError("xlsx_row_limit", message)
     token = secrets.token_urlsafe()
     download = ExportDownload(
-        token_digest=sha256(token.encode()).digest(),
+        token_digest=digest_token(token),
         user_id=membership.user_id,
         request=request.model_dump(mode="json"),
         expires_at=get_utc_now() + DOWNLOAD_LIFETIME,
@@ -56,7 +56,7 @@ def create_download_token(session: Session, membership: Membership, request: Exp
 
 
 def redeem_download_token(session: Session, token: str) -> Export:
-    download = session.get(ExportDownload, sha256(token.encode()).digest(), with_for_update=True)
+    download = session.get(ExportDownload, digest_token(token), with_for_update=True)
     if download is None or download.expires_at <= get_utc_now():
         raise DownloadExpiredError
     session.delete(download)

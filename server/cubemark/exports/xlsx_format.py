@@ -13,6 +13,7 @@ from cubemark.exports.rows import COLUMN_NAMES, ExportRow
 
 MAX_XLSX_ROW_COUNT = 100_000
 COLUMN_WIDTHS = (38, 20, 10, 8, 8, 8, 8, 13, 10, 10, 12, 26, 20, 16, 20)
+RICH_TEXT_PREFIX = "<r>"
 CHUNK_BYTES = 256 * 1024
 
 
@@ -40,5 +41,8 @@ def write_workbook(path: Path, rows: Iterable[ExportRow]) -> None:
                     sheet.write_number(row_index, column_index, value)
                 elif isinstance(value, datetime):
                     sheet.write_datetime(row_index, column_index, value, time_format)
+                elif value and value.startswith(RICH_TEXT_PREFIX):
+                    # XlsxWriter would copy such a string into the sheet as XML. It escapes the runs of rich text.
+                    sheet.write_rich_string(row_index, column_index, value[0], value[1], value[2:], text_format)
                 elif value:
                     sheet.write_string(row_index, column_index, value, text_format)

@@ -27,7 +27,7 @@ from cubemark.models.measurements import (
 )
 from cubemark.models.media import PhotoParentType
 from cubemark.models.workspaces import Membership, Role
-from cubemark.workspaces.access import require_branch, require_membership, require_role, resolve_dim_divisor
+from cubemark.workspaces.access import require_membership, require_role, resolve_branch, resolve_dim_divisor
 
 EDITABLE_FIELDS = set(EditableValues.model_fields)
 CREATION_VERSION_SEQUENCE = 0
@@ -77,7 +77,8 @@ def prepare_measurement(session: Session, actor: Membership, request: Measuremen
     workspace_id = actor.workspace_id
     dim_divisor = resolve_dim_divisor(session, actor.workspace, request.dim_divisor)
     measurement = build_measurement(request, actor.user_id, dim_divisor)
-    measurement.branch = require_branch(session, workspace_id, request.branch_id) if request.branch_id else None
+    measurement.branch = resolve_branch(session, actor, request)
+    measurement.branch_id = measurement.branch.id if measurement.branch else None
     measurement.creator = actor.user
     version = MeasurementVersion(
         measurement_id=measurement.id,
@@ -95,10 +96,10 @@ def prepare_measurement(session: Session, actor: Membership, request: Measuremen
 
 
 def build_measurement(request: MeasurementCreate, creator_id: UUID, dim_divisor: int) -> Measurement:
-    """Return the row to store, without its sequence number."""
+    """Return the row to store, without its branch and sequence number."""
     captured_at = clamp_to_now(request.captured_at)
     measurement = Measurement(
-        **{name: getattr(request, name) for name in EDITABLE_FIELDS - {"photos"}},
+        **{name: getattr(request, name) for name in EDITABLE_FIELDS - {"photos", "branch_id"}},
         id=request.id,
         workspace_id=request.workspace_id,
         created_by=creator_id,

@@ -1,10 +1,9 @@
 from datetime import datetime
 from enum import StrEnum
-from typing import Any, Literal
+from typing import Annotated, Any, Literal
 from uuid import UUID, uuid4
 
-from pydantic import Field
-from pydantic.json_schema import SkipJsonSchema
+from pydantic import Field, ValidationError, ValidatorFunctionWrapHandler, WrapValidator
 
 from cubemark.measurements.fields import Dimension, SensorReading, Weight
 from cubemark.media.schemas import PhotoInputs, PhotoResponse
@@ -29,8 +28,17 @@ from cubemark.schemas import (
 )
 from cubemark.workspaces.schemas import DimDivisor
 
-BranchFilter = UUID | Literal["none"] | None
-UserFilter = UUID | Literal["removed"] | None
+
+def merge_union_errors(value: object, validate: ValidatorFunctionWrapHandler) -> object:
+    """Report one error under the field's name, instead of one for each member of the union."""
+    try:
+        return validate(value)
+    except ValidationError as error:
+        raise ValueError(". Or: ".join(item["msg"] for item in error.errors())) from error
+
+
+BranchFilter = Annotated[UUID | Literal["none"] | None, WrapValidator(merge_union_errors)]
+UserFilter = Annotated[UUID | Literal["removed"] | None, WrapValidator(merge_union_errors)]
 
 
 class EditableValues(ApiModel):
@@ -71,17 +79,17 @@ class ChangeMetadata(ApiModel):
 class MeasurementUpdate(ChangeMetadata):
     """An absent field keeps its value. Null clears an optional field, and is ignored for the others."""
 
-    mode: MeasurementMode | SkipJsonSchema[None] = None
-    length_cm: Dimension | SkipJsonSchema[None] = None
-    width_cm: Dimension | SkipJsonSchema[None] = None
-    height_cm: Dimension | SkipJsonSchema[None] = None
+    mode: MeasurementMode | None = None
+    length_cm: Dimension | None = None
+    width_cm: Dimension | None = None
+    height_cm: Dimension | None = None
     actual_weight_kg: Weight | None = None
     barcode: OptionalBarcode = None
     barcode_type: OptionalBarcodeType = None
     reference: OptionalReference = None
     notes: OptionalNotes = None
     branch_id: UUID | None = None
-    photos: PhotoInputs | SkipJsonSchema[None] = None
+    photos: PhotoInputs | None = None
 
 
 class MeasurementResponse(ApiModel):

@@ -8,6 +8,7 @@ from uuid import UUID
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
+from cubemark.branches.service import list_branches
 from cubemark.measurements.filtering import build_reference_conditions
 from cubemark.measurements.schemas import BranchFilter
 from cubemark.measurements.totals import NO_BRANCH_KEY, build_total_conditions
@@ -26,9 +27,8 @@ def compute_branch_counts(
 ) -> BranchCountsResponse:
     """List the active branches by name, with any archived branch and "No branch" if they have records."""
     counts_by_key = count_by_branch_and_day(session, workspace, period, branch_id)
-    branches = session.scalars(select(Branch).where(Branch.workspace_id == workspace.id))
     rows = []
-    for branch in sorted(branches, key=lambda branch: branch.name.casefold()):
+    for branch in list_branches(session, workspace.id):
         counts = counts_by_key[branch.id]
         if branch_id == branch.id or any(counts) or (branch_id is None and not branch.archived):
             rows.append(build_branch_counts(branch, counts))

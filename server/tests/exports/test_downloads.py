@@ -157,3 +157,12 @@ def test_cancelled_download_closes_its_database_connection(team, context, sessio
 
     engine.dispose()
     assert len(closed_connections) == 1
+
+
+@pytest.mark.parametrize("reference", ["<r>a & b</r>", "<r>", "<img src=x onerror=alert(1)>", "https://example.com"])
+def test_markup_stays_text_in_xlsx(team, reference):
+    create_measurement(team.owner, team.workspace_id, reference=reference)
+
+    response = download_export(team.owner, team.workspace_id, format="xlsx")
+
+    assert load_workbook(BytesIO(response.content)).active["M2"].value == reference

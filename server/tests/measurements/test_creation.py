@@ -189,3 +189,13 @@ def test_concurrent_creates_each_get_their_own_record_and_events(team):
     assert [record["createdBy"] for record in records] == [actor.id for actor in actors]
     assert records == [read_json(get_measurement(team.owner, record)) for record in records]
     assert len(list_events(team)) == len(records) + sum(record["editedAfterCapture"] for record in records)
+
+
+def test_absent_branch_is_the_default_branch_and_null_is_none(team):
+    read_json(team.owner.patch(team.get_member_path(team.member), json={"branchId": team.branch_id}))
+
+    defaulted = create_measurement(team.member, team.workspace_id)
+    unassigned = create_measurement(team.member, team.workspace_id, branchId=None)
+
+    assert list_measurement_ids(team, branchId=team.branch_id) == [defaulted["id"]]
+    assert list_measurement_ids(team, branchId="none") == [unassigned["id"]]

@@ -116,3 +116,7 @@ def test_deletion_unlinks_inspections_and_keeps_their_summary(team, measurement)
 
     stored = read_json(team.member.get(f"/inspections/{inspection['id']}"))
     assert select_fields(stored, "measurementId", "measurementSummary") == (None, inspection["measurementSummary"])
+
+
+def test_invalid_value_is_reported_under_its_field_name(team, measurement):
+    assert list(patch_measurement(team.member, measurement, lengthCm=401).json()["fields"]) == ["lengthCm"]

@@ -106,3 +106,7 @@ def test_weight_index_gives_the_same_order_as_sorting(filled_team, monkeypatch):
     monkeypatch.setattr(filtering, "MAX_SORTED_ROW_COUNT", 1)
 
     assert read_all_pages(filled_team, "/measurements", **query) == sorted_items
+
+
+def test_invalid_filter_is_reported_under_its_name(team):
+    assert list(query_workspace(team, "/measurements", branchId="north").json()["fields"]) == ["branchId"]
