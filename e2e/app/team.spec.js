@@ -107,6 +107,12 @@ test.describe("a member's screen", () => {
     await expect(page.getByRole("button", { name: /Operator B/ })).toContainText("Viewer");
   });
 
+  test("asks before an unsaved role is left", async ({ page }) => {
+    await page.getByRole("combobox", { name: "Role" }).selectOption({ label: "Viewer" });
+    await page.getByRole("button", { name: "Back" }).click();
+    await expect(page.getByRole("dialog")).toContainText("Discard your changes?");
+  });
+
   test("changes the default branch", async ({ page }) => {
     await page.getByRole("combobox", { name: "Default branch" }).selectOption({ label: "Rotterdam" });
     await page.getByRole("button", { name: "Save" }).click();

@@ -8,6 +8,7 @@ import { Avatar } from "../../components/Avatar.js";
 import { Banner } from "../../components/Banner.js";
 import { Button } from "../../components/Button.js";
 import { Card, RowCard } from "../../components/Card.js";
+import { DiscardGuard } from "../../components/DiscardGuard.js";
 import { ActionRow, ListRow } from "../../components/ListRow.js";
 import { FormPickerField } from "../../components/PickerField.js";
 import { Screen } from "../../components/Screen.js";
@@ -98,6 +99,11 @@ export function MemberScreen({ navigation, route }) {
           onClose={closeDialog}
         />
       )}
+      <DiscardGuard
+        isActive={isDirty && !isBusy && !dialogName}
+        title="Discard your changes?"
+        message={`${member.displayName} keeps their role and default branch.`}
+      />
     </Screen>
   );
 }
