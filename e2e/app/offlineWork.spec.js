@@ -112,6 +112,16 @@ test("a removed member can export their unsent record, and discard it after conf
   await expect(page.getByRole("button", { name: member.personalWorkspace.name })).toBeVisible();
 });
 
+test("a removed member's History gives the removal as the reason for its short list", async ({ page }) => {
+  const { owner, workspace, member } = await signInAsMember(page);
+  await openRefusedRecord(page, () => owner.api.removeMember(workspace.id, member.user.id));
+
+  await getButton(page, "Back").click();
+  await getButton(page, "History").click();
+
+  await expect(page.getByRole("status").filter({ hasText: "Showing only" })).toContainText("No longer a member");
+});
+
 test("the operator is told when their offline edit loses, and finds it in the history", async ({ page }) => {
   const { owner, workspace, member } = await signInAsMember(page);
   const { id } = await createMeasurement(member, workspace, { reference: "PO-1" });

@@ -59,8 +59,10 @@ export function NoMatches({ onClearFilters }) {
   );
 }
 
-function OfflineNotice({ error }) {
-  const title = error?.status ? "The server has a problem" : "Offline";
+function LocalOnlyNotice({ error }) {
+  const { isRemoved } = useWorkspace().workspace;
+  const connectionTitle = error?.status ? "The server has a problem" : "Offline";
+  const title = isRemoved ? "No longer a member" : connectionTitle;
   return (
     <View style={styles.notice}>
       <Banner icon="cloud-offline-outline" title={title} message="Showing only the records stored on this device." />
@@ -121,7 +123,7 @@ export function DayGroupedList({ list, timeKey, noun, drafts = [], renderRow, em
           {renderRow(item)}
         </CardRow>
       )}
-      ListHeaderComponent={list.isLocalOnly && list.status !== "error" ? <OfflineNotice error={list.error} /> : null}
+      ListHeaderComponent={list.isLocalOnly && list.status !== "error" ? <LocalOnlyNotice error={list.error} /> : null}
       ListEmptyComponent={list.status === "ready" ? emptyState : <PendingState list={list} />}
       ListFooterComponent={sections.length > 0 ? <ListEnd list={list} noun={noun} /> : null}
     />
