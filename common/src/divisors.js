@@ -11,5 +11,5 @@ export function describeDivisorExample(dimDivisor) {
   const { metric } = UNITS_BY_SYSTEM;
   const { volumeCm3, dimWeightKg } = computeWeights({ ...EXAMPLE_BOX, dimDivisor });
   const calculation = `${formatNumber(volumeCm3)} cm³ ÷ ${dimDivisor} = ${formatWeight(dimWeightKg, metric)}`;
-  return `A ${formatDimensions(EXAMPLE_BOX, metric)} box: ${calculation}`;
+  return `${formatDimensions(EXAMPLE_BOX, metric)}: ${calculation}`;
 }

@@ -1,10 +1,13 @@
 import { formatDimensions, formatVolume, formatWeight } from "@cubemark/common/units";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "../../components/AppText.js";
 import { Card } from "../../components/Card.js";
 import { BoxSketch } from "../../components/measurements/BoxSketch.js";
 import { colors, scaleSize, spacing } from "../../theme/index.js";
+
+// In a lower window the full-size sketch would end behind the footer.
+const MIN_TALL_WINDOW_HEIGHT = 740;
 
 function Caption(textProps) {
   return <AppText variant="caption" color={colors.inverseMutedText} {...textProps} />;
@@ -12,6 +15,7 @@ function Caption(textProps) {
 
 /** The dimensional weight of what is typed so far. `dimensions` is null until all three sides are valid. */
 export function LiveResult({ dimensions, weights, units }) {
+  const isTallWindow = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
   return (
     <Card style={styles.card}>
       <View accessible aria-live="polite" style={styles.figures}>
@@ -29,7 +33,7 @@ export function LiveResult({ dimensions, weights, units }) {
         </View>
       </View>
       <View style={styles.sketch}>
-        <BoxSketch dimensions={dimensions} size={168} />
+        <BoxSketch dimensions={dimensions} size={isTallWindow ? 168 : 56} />
         <Caption align="center">
           {dimensions ? formatDimensions(dimensions, units) : "Measure each side at its widest point."}
         </Caption>
