@@ -3,6 +3,8 @@ export const MODE_LABELS = { box: "Box", irregular: "Irregular", pallet: "Pallet
 export const SOURCE_LABELS = { lidar: "Depth sensor", manual: "Manual entry" };
 export const QUALITY_LABELS = { poor: "Poor", fair: "Fair", good: "Good" };
 export const DIMENSION_LABELS = { lengthCm: "Length", widthCm: "Width", heightCm: "Height" };
+export const LENGTH_UNIT_LABELS = { cm: "Centimetres (cm)", in: "Inches (in)" };
+export const WEIGHT_UNIT_LABELS = { kg: "Kilograms (kg)", lb: "Pounds (lb)" };
 export const ROLE_LABELS = { owner: "Owner", admin: "Admin", member: "Member", viewer: "Viewer" };
 export const SEVERITY_LABELS = { minor: "Minor", moderate: "Moderate", severe: "Severe" };
 

@@ -1,6 +1,6 @@
 import { formatDayHeading, getDayStartMs, getLocalDate } from "@cubemark/common/dates";
 import { formatCount } from "@cubemark/common/numbers";
-import { useMemo, useState } from "react";
+import { useMemo } from "react";
 import { ActivityIndicator, RefreshControl, SectionList, StyleSheet, View } from "react-native";
 
 import { useTodayDate } from "../state/measurements.js";
@@ -12,6 +12,7 @@ import { Button } from "./Button.js";
 import { Divider } from "./Card.js";
 import { useContentStyle } from "./Screen.js";
 import { EmptyState, ErrorState, SkeletonRows } from "./StateView.js";
+import { usePullToRefresh } from "./usePullToRefresh.js";
 
 /** Groups `records`, newest first, into `{key: localDate, data}` sections for the days of `timeZone`. */
 function groupByDay(records, timeKey, timeZone) {
@@ -93,15 +94,9 @@ export function DayGroupedList({ list, timeKey, noun, drafts = [], renderRow, em
   const { timeZone } = useWorkspace().workspace;
   const todayDate = useTodayDate();
   const contentStyle = useContentStyle({ hasFooter });
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshProps = usePullToRefresh(list.refresh);
   const daySections = useMemo(() => groupByDay(list.items, timeKey, timeZone), [list.items, timeKey, timeZone]);
   const sections = drafts.length > 0 ? [{ key: "drafts", title: "Drafts", data: drafts }, ...daySections] : daySections;
-
-  async function refreshList() {
-    setIsRefreshing(true);
-    await Promise.allSettled([list.refresh()]);
-    setIsRefreshing(false);
-  }
 
   return (
     <SectionList
@@ -111,7 +106,7 @@ export function DayGroupedList({ list, timeKey, noun, drafts = [], renderRow, em
       keyboardShouldPersistTaps="handled"
       initialNumToRender={14}
       contentContainerStyle={[contentStyle, styles.content]}
-      refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refreshList} />}
+      refreshControl={<RefreshControl {...refreshProps} />}
       onEndReached={() => list.hasMore && list.loadMore()}
       renderSectionHeader={({ section }) => (
         <AppText role="heading" variant="overline" color={colors.mutedText} style={styles.heading}>

@@ -19,7 +19,7 @@ import {
   NO_FILTERS,
   PERIOD_LABELS,
   getDateRange,
-  listBranchOptions,
+  listBranchFilterOptions,
   listCreatorOptions,
   setRangeEnd,
 } from "./filters.js";
@@ -104,7 +104,7 @@ export function FilterSheet({ initialFilters, hasMeasurementFilters, todayDate, 
             <PickerField
               label="Branch"
               layout="row"
-              options={addAnyOption("All branches", listBranchOptions(branches))}
+              options={addAnyOption("All branches", listBranchFilterOptions(branches))}
               {...bindField("branchId")}
             />
           )}

@@ -9,7 +9,7 @@ export const DAMAGE_LABELS = { damaged: "Has damage", undamaged: "No damage" };
 
 const DAY_COUNTS_BY_PERIOD = { today: 1, week: 7, month: 30 };
 
-export function listBranchOptions(branches) {
+export function listBranchFilterOptions(branches) {
   const options = branches.map(({ id, name, archived }) => ({
     value: id,
     label: archived ? `${name} (archived)` : name,
@@ -63,7 +63,7 @@ export function listActiveFilters(filters, { branches, members }) {
   return [
     { key: "period", label: describePeriod(filters) },
     { key: "mode", label: MODE_LABELS[filters.mode] },
-    { key: "branchId", label: findLabel(listBranchOptions(branches), filters.branchId) ?? "Unknown branch" },
+    { key: "branchId", label: findLabel(listBranchFilterOptions(branches), filters.branchId) ?? "Unknown branch" },
     { key: "createdBy", label: findLabel(listCreatorOptions(members), filters.createdBy) ?? "Former member" },
     { key: "damage", label: DAMAGE_LABELS[filters.damage] },
   ].filter(({ key }) => filters[key]);

@@ -1,5 +1,5 @@
 import { formatBarcode } from "@cubemark/common/barcodes";
-import { NO_BRANCH_LABEL } from "@cubemark/common/labels";
+import { listBranchOptions } from "@cubemark/common/branches";
 import { getMeasurementTitle } from "@cubemark/common/measurements";
 import { formatDimensions, formatWeight } from "@cubemark/common/units";
 import { useState } from "react";
@@ -17,14 +17,6 @@ import { useUnits, useWorkspace } from "../../state/workspace.js";
 import { colors, spacing } from "../../theme/index.js";
 import { getLinkedFields } from "./drafts.js";
 import { MeasurementPickerSheet } from "./MeasurementPickerSheet.js";
-
-function listBranchOptions(branches, selectedId) {
-  const offeredBranches = branches.filter(({ id, archived }) => !archived || id === selectedId);
-  return [
-    { value: "", label: NO_BRANCH_LABEL },
-    ...offeredBranches.map(({ id, name }) => ({ value: id, label: name })),
-  ];
-}
 
 function MeasurementLinkRow({ summary, onLink, onUnlink }) {
   const units = useUnits();

@@ -1,4 +1,4 @@
-import { listOptions } from "@cubemark/common/labels";
+import { LENGTH_UNIT_LABELS, listOptions } from "@cubemark/common/labels";
 import { createMeasurementFormSchema, createMeasurementFormValues } from "@cubemark/common/measurementForm";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useFocusEffect, useIsFocused } from "@react-navigation/native";
@@ -23,7 +23,7 @@ import { spacing } from "../../theme/index.js";
 import { playHaptic } from "../../utils/haptics.js";
 import { LiveResult } from "./LiveResult.js";
 
-const UNIT_OPTIONS = listOptions({ cm: "Centimetres (cm)", in: "Inches (in)" });
+const UNIT_OPTIONS = listOptions(LENGTH_UNIT_LABELS);
 
 function useDimensionForm(lengthUnit) {
   const { weightUnit } = useUnits();

@@ -1,12 +1,12 @@
 import { formatBarcode, restoreGroupSeparators } from "@cubemark/common/barcodes";
-import { NO_BRANCH_LABEL } from "@cubemark/common/labels";
+import { listBranchOptions } from "@cubemark/common/branches";
 import { formatAmount } from "@cubemark/common/units";
-import { useController, useWatch } from "react-hook-form";
+import { useWatch } from "react-hook-form";
 
 import { RowCard } from "../../components/Card.js";
 import { FieldButton } from "../../components/FieldButton.js";
 import { truncateText } from "../../components/measurements/measurementTexts.js";
-import { PickerField } from "../../components/PickerField.js";
+import { FormPickerField } from "../../components/PickerField.js";
 import { FormTextField } from "../../components/TextField.js";
 import { useWorkspace } from "../../state/workspace.js";
 
@@ -62,21 +62,11 @@ function BarcodeField({ form, onScanPress }) {
   );
 }
 
-function BranchField({ control, branches }) {
-  const { field } = useController({ control, name: "branchId" });
-  const options = [
-    { value: "", label: NO_BRANCH_LABEL },
-    ...branches.map(({ id, name }) => ({ value: id, label: name })),
-  ];
-  return <PickerField label="Branch" layout="row" options={options} value={field.value} onChange={field.onChange} />;
-}
-
 export function ReviewFields({ measurement, form, schema, units, onScanPress }) {
   const { control } = form;
   const { branches } = useWorkspace();
   // A record keeps its branch after that branch is archived.
-  const ownBranchIds = [measurement.branchId, form.formState.defaultValues.branchId];
-  const offeredBranches = branches.filter(({ id, archived }) => !archived || ownBranchIds.includes(id));
+  const branchOptions = listBranchOptions(branches, measurement.branchId, form.formState.defaultValues.branchId);
   return (
     <RowCard>
       <ActualWeightField control={control} schema={schema} unit={units.weightUnit} />
@@ -91,7 +81,9 @@ export function ReviewFields({ measurement, form, schema, units, onScanPress }) 
         returnKeyType="done"
         placeholder="Order or shipment"
       />
-      {offeredBranches.length > 0 && <BranchField control={control} branches={offeredBranches} />}
+      {branchOptions.length > 1 && (
+        <FormPickerField control={control} name="branchId" label="Branch" layout="row" options={branchOptions} />
+      )}
     </RowCard>
   );
 }

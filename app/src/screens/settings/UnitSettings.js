@@ -1,5 +1,5 @@
 import { describeError } from "@cubemark/common/api/errorMessages";
-import { listOptions } from "@cubemark/common/labels";
+import { LENGTH_UNIT_LABELS, listOptions, WEIGHT_UNIT_LABELS } from "@cubemark/common/labels";
 import { resolveUnits } from "@cubemark/common/units";
 import { useMutation } from "@tanstack/react-query";
 
@@ -10,8 +10,8 @@ import { useApi } from "../../state/services.js";
 import { useSession, useSessionActions } from "../../state/session.js";
 import { showErrorToast } from "../../utils/toasts.js";
 
-const LENGTH_OPTIONS = listOptions({ cm: "Centimetres (cm)", in: "Inches (in)" });
-const WEIGHT_OPTIONS = listOptions({ kg: "Kilograms (kg)", lb: "Pounds (lb)" });
+const LENGTH_OPTIONS = listOptions(LENGTH_UNIT_LABELS);
+const WEIGHT_OPTIONS = listOptions(WEIGHT_UNIT_LABELS);
 
 export function UnitSettings() {
   const api = useApi();

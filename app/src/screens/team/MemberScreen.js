@@ -1,4 +1,4 @@
-import { NO_BRANCH_LABEL } from "@cubemark/common/labels";
+import { listBranchOptions } from "@cubemark/common/branches";
 import { useState } from "react";
 import * as z from "zod";
 
@@ -36,7 +36,6 @@ export function MemberScreen({ navigation, route }) {
     navigation.goBack();
   }
 
-  const branchOptions = activeBranches.map(({ id, name }) => ({ value: id, label: name }));
   const hasActiveBranch = activeBranches.some(({ id }) => id === member.branchId);
   const { control, submit, isBusy, isDirty, error } = useApiForm({
     schema: memberSchema,
@@ -62,7 +61,7 @@ export function MemberScreen({ navigation, route }) {
           name="branchId"
           label="Default branch"
           hint="Their new records start with this branch."
-          options={[{ value: "", label: NO_BRANCH_LABEL }, ...branchOptions]}
+          options={listBranchOptions(activeBranches)}
         />
       </Card>
       {member.userId !== userId && (

@@ -1,6 +1,5 @@
 import { describeError } from "@cubemark/common/api/errorMessages";
 import { useQuery } from "@tanstack/react-query";
-import { useState } from "react";
 import { RefreshControl } from "react-native";
 
 import { RoleBadge } from "../../components/account/RoleBadge.js";
@@ -14,12 +13,12 @@ import { ListRow } from "../../components/ListRow.js";
 import { Screen } from "../../components/Screen.js";
 import { SectionHeader } from "../../components/SectionHeader.js";
 import { SkeletonRows } from "../../components/StateView.js";
+import { usePullToRefresh } from "../../components/usePullToRefresh.js";
 import { useApi } from "../../state/services.js";
 import { useSession, useSessionActions } from "../../state/session.js";
 import { showErrorToast } from "../../utils/toasts.js";
 import { ReceivedInvites } from "./ReceivedInvites.js";
 import { RECEIVED_INVITES_KEY } from "./useAcceptInvite.js";
-import { useOpenWorkspace } from "./useOpenWorkspace.js";
 
 const TYPE_APPEARANCES = {
   company: { icon: "business-outline", tone: "primary", description: "Company" },
@@ -43,9 +42,7 @@ function WorkspaceRow({ workspace, isOpen, onPress }) {
 export function WorkspacePickerScreen({ navigation }) {
   const api = useApi();
   const { user, workspaces, workspace: currentWorkspace } = useSession();
-  const { refreshAccount } = useSessionActions();
-  const openWorkspace = useOpenWorkspace();
-  const [isPulled, setIsPulled] = useState(false);
+  const { refreshAccount, selectWorkspace } = useSessionActions();
   const invites = useQuery({
     queryKey: RECEIVED_INVITES_KEY,
     staleTime: 0,
@@ -54,27 +51,22 @@ export function WorkspacePickerScreen({ navigation }) {
       return items;
     },
   });
+  const refreshProps = usePullToRefresh(invites.refetch);
 
-  async function refresh() {
-    setIsPulled(true);
-    await invites.refetch();
-    setIsPulled(false);
-  }
-
-  function handleWorkspacePress(workspace) {
-    openWorkspace(workspace.id).catch((error) =>
-      showErrorToast(`Couldn't open ${workspace.name}`, describeError(error)),
-    );
+  // Selecting another workspace restarts the navigator at its Home.
+  function openWorkspace({ id, name }) {
+    if (id === currentWorkspace?.id) navigation.popToTop();
+    else selectWorkspace(id).catch((error) => showErrorToast(`Couldn't open ${name}`, describeError(error)));
   }
 
   return (
-    <Screen title="Workspaces" refreshControl={<RefreshControl refreshing={isPulled} onRefresh={refresh} />}>
+    <Screen title="Workspaces" refreshControl={<RefreshControl {...refreshProps} />}>
       {invites.isError && (
         <Banner
           icon="cloud-offline-outline"
           title="Couldn't check for invites"
           message="These are the workspaces on this device. Tap to try again."
-          onPress={refresh}
+          onPress={refreshProps.onRefresh}
         />
       )}
       {invites.data?.length > 0 && <ReceivedInvites invites={invites.data} />}
@@ -88,7 +80,7 @@ export function WorkspacePickerScreen({ navigation }) {
               key={workspace.id}
               workspace={workspace}
               isOpen={workspace.id === currentWorkspace?.id}
-              onPress={() => handleWorkspacePress(workspace)}
+              onPress={() => openWorkspace(workspace)}
             />
           ))}
         </RowCard>

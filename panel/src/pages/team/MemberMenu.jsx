@@ -1,3 +1,4 @@
+import { listBranchOptions } from "@cubemark/common/branches";
 import { pickChangedFields } from "@cubemark/common/measurementForm";
 import { canManageMember } from "@cubemark/common/roles";
 import { useState } from "react";
@@ -11,7 +12,6 @@ import { SelectField } from "../../components/Field.jsx";
 import { FormDialog } from "../../components/FormDialog.jsx";
 import { MenuItem, Popover } from "../../components/Popover.jsx";
 import { useSchemaForm } from "../../components/useSchemaForm.js";
-import { listBranchOptions } from "../../workspace/branchOptions.js";
 import { useWorkspace, useWorkspaceMutation } from "../../workspace/workspaceContext.js";
 import { RoleField } from "./RoleField.jsx";
 

@@ -1,4 +1,5 @@
 import { formatBarcode, restoreGroupSeparators } from "@cubemark/common/barcodes";
+import { listBranchOptions } from "@cubemark/common/branches";
 import { DIMENSION_LABELS } from "@cubemark/common/labels";
 import {
   createMeasurementFormSchema,
@@ -15,7 +16,6 @@ import { api } from "../../api/client.js";
 import { FieldRow, SelectField, TextField } from "../../components/Field.jsx";
 import { FormDialog } from "../../components/FormDialog.jsx";
 import { useSchemaForm } from "../../components/useSchemaForm.js";
-import { listBranchOptions } from "../../workspace/branchOptions.js";
 import { useWorkspace, useWorkspaceMutation } from "../../workspace/workspaceContext.js";
 import { WeightFigures } from "./MeasurementFigures.jsx";
 
