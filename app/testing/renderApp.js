@@ -1,7 +1,7 @@
 // Renders screens inside the real providers and data layer, with in-memory adapters and a stub API.
 import { createNavigationContainerRef, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { act, render, renderHook } from "@testing-library/react-native";
+import { act, fireEvent, render, renderHook, screen } from "@testing-library/react-native";
 import { useEffect } from "react";
 import { Text } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -68,6 +68,11 @@ async function createEnvironment({ isSignedIn = true, isWorkspaceOpen = true, is
 /** Lets the session load and pending stub requests and query notifications finish. Needs real timers. */
 export async function flushUpdates() {
   for (let turn = 0; turn < 3; turn += 1) await act(() => new Promise((resolve) => setTimeout(resolve)));
+}
+
+export async function pressButton(name) {
+  fireEvent.press(await screen.findByRole("button", { name }));
+  await flushUpdates();
 }
 
 function SessionGate({ onLoad, children }) {

@@ -1,11 +1,10 @@
 import { createAccount, createMeasurement } from "../support/accounts.js";
 import { getVisibleText, setPreviewOptions } from "../support/app.js";
 import { expect, test } from "../support/fixtures.js";
+import { getButton, getHeading } from "../support/locators.js";
 import {
   downloadCsvRows,
-  getButton,
   getField,
-  getHeading,
   getRow,
   reviewManualEntry,
   saveReview,

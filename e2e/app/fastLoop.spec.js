@@ -2,7 +2,8 @@ import { createAccount } from "../support/accounts.js";
 import { signInToApp } from "../support/app.js";
 import { expect, test } from "../support/fixtures.js";
 import { captureWhenGood, openLiveMeasure, waitForGoodTracking } from "../support/liveMeasure.js";
-import { getButton, scanBarcode, waitForStoredMeasurements } from "../support/measurementScreens.js";
+import { getButton } from "../support/locators.js";
+import { scanBarcode, waitForStoredMeasurements } from "../support/measurementScreens.js";
 
 const BARCODES = ["4006381333931", "5901234123457"];
 

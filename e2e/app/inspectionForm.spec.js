@@ -11,11 +11,11 @@ import {
   listInspections,
   openInspection,
   openInspectionList,
-  pressButton,
   startInspection,
   submitInspection,
   takePhoto,
 } from "../support/inspections.js";
+import { pressButton } from "../support/locators.js";
 
 async function signInNewAccount(page) {
   const account = await createAccount();

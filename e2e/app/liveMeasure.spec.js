@@ -12,7 +12,8 @@ import {
   tapPicture,
   waitForGoodTracking,
 } from "../support/liveMeasure.js";
-import { getButton, saveReview, waitForStoredMeasurements } from "../support/measurementScreens.js";
+import { getButton } from "../support/locators.js";
+import { saveReview, waitForStoredMeasurements } from "../support/measurementScreens.js";
 
 // These flows run the real engine on depth frames of the simulated scenes.
 

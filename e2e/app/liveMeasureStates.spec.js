@@ -2,7 +2,8 @@ import { createAccount } from "../support/accounts.js";
 import { getVisibleText, setPreviewOptions, signInToApp } from "../support/app.js";
 import { expect, test } from "../support/fixtures.js";
 import { captureWhenGood, openLiveMeasure, waitForGoodTracking } from "../support/liveMeasure.js";
-import { getButton, getHeading, saveReview, waitForStoredMeasurements } from "../support/measurementScreens.js";
+import { getButton, getHeading } from "../support/locators.js";
+import { saveReview, waitForStoredMeasurements } from "../support/measurementScreens.js";
 
 async function signInWithFixedSensor(page, previewOptions) {
   const account = await createAccount();

@@ -1,12 +1,11 @@
 import { createAccount, createCompany, createMeasurement } from "../support/accounts.js";
 import { getVisibleText } from "../support/app.js";
 import { expect, test } from "../support/fixtures.js";
+import { getButton, getHeading } from "../support/locators.js";
 import {
   fillDimensions,
-  getButton,
   getField,
   getFigure,
-  getHeading,
   getRow,
   reviewManualEntry,
   saveReview,

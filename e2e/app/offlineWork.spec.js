@@ -1,12 +1,11 @@
 import { addMember, createAccount, createCompany, createMeasurement } from "../support/accounts.js";
 import { disconnectApi, getVisibleText, reconnectApi, signInToApp } from "../support/app.js";
 import { expect, test } from "../support/fixtures.js";
+import { getButton, getHeading } from "../support/locators.js";
 import {
   downloadCsvRows,
   editActualWeight,
-  getButton,
   getFigure,
-  getHeading,
   getRow,
   saveManualMeasurement,
   signInWithoutSensor,

@@ -5,11 +5,11 @@ import {
   chooseGalleryFiles,
   getThumbnails,
   listInspections,
-  pressButton,
   startInspection,
   submitInspection,
   takePhoto,
 } from "../support/inspections.js";
+import { pressButton } from "../support/locators.js";
 import { createGalleryFile } from "../support/pictures.js";
 
 async function openForm(page, previewOptions) {

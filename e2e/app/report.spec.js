@@ -11,11 +11,11 @@ import {
   getDamageItem,
   listInspections,
   openInspection,
-  pressButton,
   startInspection,
   submitInspection,
   takePhoto,
 } from "../support/inspections.js";
+import { pressButton } from "../support/locators.js";
 import { exportPdf, installPdfPrinter } from "../support/pdf.js";
 import { createGalleryFile } from "../support/pictures.js";
 

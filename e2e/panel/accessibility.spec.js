@@ -3,14 +3,13 @@ import { AxeBuilder } from "@axe-core/playwright";
 import { addMember, createCompany, createEmail } from "../support/accounts.js";
 import { expect, test } from "../support/fixtures.js";
 import { createInspection } from "../support/inspections.js";
+import { getButton, getHeading } from "../support/locators.js";
 import { waitForMail } from "../support/mail.js";
 import {
   createMeasurements,
   createSensorMeasurement,
   expectRowTitles,
-  getButton,
   getDialog,
-  getHeading,
   getLink,
   getPanelUrl,
   openPanel,

@@ -1,15 +1,7 @@
 import { addMember, createCompany } from "../support/accounts.js";
 import { expect, test } from "../support/fixtures.js";
-import {
-  createMeasurements,
-  failApi,
-  getButton,
-  getHeading,
-  getLink,
-  listNumberedReferences,
-  openPanel,
-  selectOption,
-} from "./helpers.js";
+import { getButton, getHeading } from "../support/locators.js";
+import { createMeasurements, failApi, getLink, listNumberedReferences, openPanel, selectOption } from "./helpers.js";
 
 async function openActivity(page, fieldsList) {
   const company = await createCompany();

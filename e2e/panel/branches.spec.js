@@ -1,12 +1,11 @@
 import { createCompany } from "../support/accounts.js";
 import { expect, test } from "../support/fixtures.js";
 import { createInspection } from "../support/inspections.js";
+import { getButton, getHeading } from "../support/locators.js";
 import {
   createMeasurements,
   exportCsvRecords,
   expectRowTitles,
-  getButton,
-  getHeading,
   getLink,
   openPage,
   openPanel,

@@ -5,6 +5,7 @@ import { encodePly } from "@cubemark/common/snapshot/ply";
 import { expect } from "@playwright/test";
 
 import { createMeasurement } from "../support/accounts.js";
+import { getButton } from "../support/locators.js";
 import { downloadCsvRows } from "../support/measurementScreens.js";
 import { createGalleryFile } from "../support/pictures.js";
 
@@ -30,16 +31,8 @@ export async function openPanel(page, { workspace, owner }, path, account = owne
   await page.goto(getWorkspaceUrl(workspace, path));
 }
 
-export function getButton(scope, name) {
-  return scope.getByRole("button", { name, exact: true });
-}
-
 export function getLink(scope, name) {
   return scope.getByRole("link", { name, exact: true });
-}
-
-export function getHeading(scope, name) {
-  return scope.getByRole("heading", { name, exact: true });
 }
 
 export function getField(scope, label) {

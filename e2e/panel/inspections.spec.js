@@ -1,14 +1,13 @@
 import { createCompany } from "../support/accounts.js";
 import { expect, test } from "../support/fixtures.js";
 import { createInspection } from "../support/inspections.js";
+import { getButton, getHeading } from "../support/locators.js";
 import { readPdf } from "../support/pdf.js";
 import {
   createMeasurements,
   expectRowTitles,
   failApi,
-  getButton,
   getDialog,
-  getHeading,
   getLink,
   openPanel,
   selectCustomRange,

@@ -1,7 +1,8 @@
 import { addMember, createAccount, createApi, createCompany, createEmail, PASSWORD } from "../support/accounts.js";
 import { expect, test } from "../support/fixtures.js";
+import { getButton, getHeading } from "../support/locators.js";
 import { waitForMail } from "../support/mail.js";
-import { getButton, getField, getHeading, getLink } from "./helpers.js";
+import { getField, getLink } from "./helpers.js";
 
 /** Resolves to a sign-in mail for an admin whose address is already verified. */
 async function requestMagicMail(client) {

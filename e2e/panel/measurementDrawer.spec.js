@@ -1,13 +1,12 @@
 import { addMember, createCompany } from "../support/accounts.js";
 import { expect, test } from "../support/fixtures.js";
+import { getButton, getHeading } from "../support/locators.js";
 import {
   createMeasurements,
   createSensorMeasurement,
   failApi,
-  getButton,
   getDialog,
   getField,
-  getHeading,
   getLink,
   getWorkspaceUrl,
   openPanel,

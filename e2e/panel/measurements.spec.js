@@ -3,12 +3,11 @@ import { readFile } from "node:fs/promises";
 import { addMember, createCompany } from "../support/accounts.js";
 import { expect, test } from "../support/fixtures.js";
 import { createInspection } from "../support/inspections.js";
+import { getButton, getHeading } from "../support/locators.js";
 import {
   createMeasurements,
   exportCsvRecords,
   expectRowTitles,
-  getButton,
-  getHeading,
   getLink,
   interceptApi,
   listNumberedReferences,

@@ -3,15 +3,14 @@ import { gzipSync } from "node:zlib";
 import { addMember, createCompany } from "../support/accounts.js";
 import { expect, test } from "../support/fixtures.js";
 import { createInspection } from "../support/inspections.js";
+import { getButton, getHeading } from "../support/locators.js";
 import {
   createMeasurements,
   createSensorMeasurement,
   exportCsvRecords,
   expectRowTitles,
   failApi,
-  getButton,
   getDialog,
-  getHeading,
   getLink,
   getPanelUrl,
   getWorkspaceUrl,

@@ -1,16 +1,8 @@
 import { addMember, createApi, createCompany } from "../support/accounts.js";
 import { expect, test } from "../support/fixtures.js";
+import { getButton, getHeading } from "../support/locators.js";
 import { waitForMail } from "../support/mail.js";
-import {
-  getButton,
-  getField,
-  getHeading,
-  getPanelUrl,
-  getWorkspaceUrl,
-  openPage,
-  openPanel,
-  submitSignIn,
-} from "./helpers.js";
+import { getField, getPanelUrl, getWorkspaceUrl, openPage, openPanel, submitSignIn } from "./helpers.js";
 
 const NEW_PASSWORD = "another-horse-8";
 

@@ -1,13 +1,12 @@
 import { addMember, createCompany, createEmail } from "../support/accounts.js";
 import { expect, test } from "../support/fixtures.js";
 import { createInspection } from "../support/inspections.js";
+import { getButton, getHeading } from "../support/locators.js";
 import { waitForMail } from "../support/mail.js";
 import {
   createMeasurements,
   expectRowTitles,
-  getButton,
   getField,
-  getHeading,
   getLink,
   listNumberedReferences,
   openPanel,

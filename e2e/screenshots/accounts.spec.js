@@ -1,13 +1,10 @@
 import { addMember, createCompany, createEmail } from "../support/accounts.js";
 import { disconnectApi, openApp, signInToApp, submitSignIn } from "../support/app.js";
 import { test } from "../support/fixtures.js";
+import { pressButton } from "../support/locators.js";
 import { waitForMail } from "../support/mail.js";
 
 const LONG_NAME = "Internationale Spedition und Lagerhaltung Nordrhein-Westfalen GmbH & Co. KG";
-
-function pressButton(page, name) {
-  return page.getByRole("button", { name, exact: typeof name === "string" }).click();
-}
 
 test("sign-in screens", async ({ page, saveScreenshot }) => {
   const email = createEmail();

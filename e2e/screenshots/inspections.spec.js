@@ -9,12 +9,12 @@ import {
   getThumbnails,
   openInspection,
   openInspectionList,
-  pressButton,
   setMediaFaults,
   startInspection,
   submitInspection,
   takePhoto,
 } from "../support/inspections.js";
+import { pressButton } from "../support/locators.js";
 import { drawDamagePictures } from "../support/pictures.js";
 
 const LONG_REFERENCE = "MAEU-2046183957/CONSOL-RTM-HAM-00418/Łódź-東京/Internationale-Spedition-Nordrhein-Westfalen";

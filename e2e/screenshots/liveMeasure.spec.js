@@ -9,7 +9,8 @@ import {
   tapPicture,
   waitForGoodTracking,
 } from "../support/liveMeasure.js";
-import { getButton, getHeading, getRow, saveReview, waitForStoredMeasurements } from "../support/measurementScreens.js";
+import { getButton, getHeading } from "../support/locators.js";
+import { getRow, saveReview, waitForStoredMeasurements } from "../support/measurementScreens.js";
 
 test("a box, from the permission to its snapshot", async ({ page, saveScreenshot }) => {
   await signInToApp(page, await createAccount(), { previewOptions: { cameraPermission: "denied" } });

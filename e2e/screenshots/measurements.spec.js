@@ -4,12 +4,11 @@ import { addMember, createAccount, createCompany, createMeasurement } from "../s
 import { disconnectApi, getVisibleText, reconnectApi, setPreviewOptions, signInToApp } from "../support/app.js";
 import { test } from "../support/fixtures.js";
 import { captureWhenGood, openLiveMeasure } from "../support/liveMeasure.js";
+import { getButton, getHeading } from "../support/locators.js";
 import {
   editActualWeight,
   fillDimensions,
-  getButton,
   getField,
-  getHeading,
   getRow,
   reviewManualEntry,
   saveManualMeasurement,

@@ -1,6 +1,7 @@
 // The panel's pages and dialogs, with the seeded company.
-import { getButton, getDialog, getHeading, openPanel } from "../panel/helpers.js";
+import { getDialog, openPanel } from "../panel/helpers.js";
 import { expect } from "../support/fixtures.js";
+import { getButton, getHeading } from "../support/locators.js";
 import { logInToSeededCompany, test } from "./panelSupport.js";
 
 const PAGE_PATHS = {

@@ -3,9 +3,7 @@ import {
   createMeasurements,
   createSensorMeasurement,
   failApi,
-  getButton,
   getField,
-  getHeading,
   getPanelUrl,
   getWorkspaceUrl,
   interceptApi,
@@ -15,6 +13,7 @@ import { addMember, createCompany, createEmail } from "../support/accounts.js";
 import { PANEL_VIEWPORT, PHONE_VIEWPORT } from "../support/config.js";
 import { expect } from "../support/fixtures.js";
 import { createInspection } from "../support/inspections.js";
+import { getButton, getHeading } from "../support/locators.js";
 import { waitForMail } from "../support/mail.js";
 import { logInToSeededCompany, test } from "./panelSupport.js";
 

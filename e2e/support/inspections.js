@@ -1,9 +1,10 @@
 // Creates inspections through the API, and drives the app's inspection screens.
 import { expect } from "@playwright/test";
 
+import { pressButton } from "./locators.js";
 import { createGalleryFile } from "./pictures.js";
 
-export const PHOTO_TIME = "2026-07-01T12:32:05.000Z";
+const PHOTO_TIME = "2026-07-01T12:32:05.000Z";
 
 /**
  * Submits an inspection. Each of `items` has any damage item fields and a `photoCount`; its photos cycle through
@@ -41,10 +42,6 @@ export async function listInspections({ api }, workspace) {
 export async function setMediaFaults(request, workspace, { failureCount = 0, delayMs = 0 }) {
   const data = { workspaceId: workspace.id, failureCount, delayMs };
   await expect(await request.put(`${process.env.E2E_API_URL}/dev/media-faults`, { data })).toBeOK();
-}
-
-export function pressButton(scope, name) {
-  return scope.getByRole("button", { name, exact: true }).click();
 }
 
 export function getDamageItem(page, number = 1) {

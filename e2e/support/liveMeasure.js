@@ -5,7 +5,7 @@ import { projectToView } from "../../app/src/screens/liveMeasure/scan/projection
 import { getCameraPose, getPrimitiveCorners } from "../../dev/simulator/index.js";
 import { PREVIEW_SCENES, createWorldToClip } from "../../dev/standIns/depthSensor/previewScenes.js";
 import { getVisibleText } from "./app.js";
-import { getButton, getHeading } from "./measurementScreens.js";
+import { getButton, getHeading } from "./locators.js";
 
 // A walk around the simulated object takes a fixed number of frames, however slowly the computer renders them.
 const SCAN_TIMEOUT_MS = 90_000;

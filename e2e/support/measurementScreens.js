@@ -4,17 +4,10 @@ import { readFile } from "node:fs/promises";
 import { expect } from "@playwright/test";
 
 import { setPreviewOptions, signInToApp } from "./app.js";
-
-export function getButton(page, name) {
-  return page.getByRole("button", { name, exact: true });
-}
+import { getButton, getHeading } from "./locators.js";
 
 export function getField(page, name) {
   return page.getByRole("textbox", { name });
-}
-
-export function getHeading(page, name) {
-  return page.getByRole("heading", { name, exact: true });
 }
 
 /** Finds a labelled figure, such as "Dim weight 12.0 kg". */

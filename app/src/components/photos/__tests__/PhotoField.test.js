@@ -1,8 +1,8 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { useState } from "react";
 
 import { createPhotoAdapters } from "../../../../testing/photoAdapters.js";
-import { flushUpdates, renderScreen } from "../../../../testing/renderApp.js";
+import { pressButton, renderScreen } from "../../../../testing/renderApp.js";
 import { PhotoField } from "../PhotoField.js";
 
 async function renderField({ maxCount = 10 } = {}) {
@@ -14,11 +14,6 @@ async function renderField({ maxCount = 10 } = {}) {
   }
   const { deviceAdapters } = await renderScreen(Form, { deviceAdapters: createPhotoAdapters() });
   return { ...deviceAdapters, getPhotos: () => onChange.mock.lastCall?.[0] ?? [] };
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await flushUpdates();
 }
 
 test("a camera photo is stamped from the device clock, not from its EXIF", async () => {

@@ -1,6 +1,6 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
-import { flushUpdates, renderScreen } from "../../../../testing/renderApp.js";
+import { pressButton, renderScreen } from "../../../../testing/renderApp.js";
 import { CaptureScreen } from "../CaptureScreen.js";
 
 async function renderCapture({ isSupported = async () => true, status = "granted", promptAnswer = status } = {}) {
@@ -14,11 +14,6 @@ async function renderCapture({ isSupported = async () => true, status = "granted
     otherRoutes: ["LiveMeasure", "ManualEntry"],
   });
   return { navigation, ...deviceAdapters };
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole("button", { name }));
-  await flushUpdates();
 }
 
 test("choosing a mode opens Live Measure in that mode", async () => {

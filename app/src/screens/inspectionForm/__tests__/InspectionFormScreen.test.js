@@ -2,7 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { WORKSPACE_ID, buildInspection, buildMeasurement } from "../../../../testing/fixtures.js";
 import { createPhotoAdapters } from "../../../../testing/photoAdapters.js";
-import { flushUpdates, renderScreen } from "../../../../testing/renderApp.js";
+import { flushUpdates, pressButton, renderScreen } from "../../../../testing/renderApp.js";
 import { InspectionFormScreen } from "../InspectionFormScreen.js";
 
 async function renderForm(options) {
@@ -23,11 +23,6 @@ async function renderForm(options) {
 function renderCorrection() {
   const inspection = buildInspection();
   return renderForm({ inspections: [inspection], params: { correctsInspectionId: inspection.id } });
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await flushUpdates();
 }
 
 test("an untouched form states nothing, and says what each field needs", async () => {

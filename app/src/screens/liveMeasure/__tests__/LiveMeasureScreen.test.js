@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { AppState } from "react-native";
 
 import { createFixedDepthSensor } from "../../../../../dev/standIns/depthSensor/fixedDepthSensor.js";
-import { flushUpdates, renderScreen } from "../../../../testing/renderApp.js";
+import { flushUpdates, pressButton, renderScreen } from "../../../../testing/renderApp.js";
 import { useDrafts } from "../../../state/drafts.js";
 import { LiveMeasureScreen } from "../LiveMeasureScreen.js";
 
@@ -37,11 +37,6 @@ async function renderLiveMeasure({ previewOptions = {}, sensorOverrides, workspa
 
 function findText(text) {
   return screen.findByText(text, {}, FIND_OPTIONS);
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await flushUpdates();
 }
 
 async function changeAppState(appState) {

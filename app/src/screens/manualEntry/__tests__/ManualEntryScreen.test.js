@@ -1,18 +1,13 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { WORKSPACE_ID } from "../../../../testing/fixtures.js";
-import { flushUpdates, renderScreen } from "../../../../testing/renderApp.js";
+import { pressButton, renderScreen } from "../../../../testing/renderApp.js";
 import { ManualEntryScreen } from "../ManualEntryScreen.js";
 
 function fillDimensions(texts) {
   [/^Length/, /^Width/, /^Height/].forEach((label, index) =>
     fireEvent.changeText(screen.getByLabelText(label), texts[index]),
   );
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await flushUpdates();
 }
 
 test.each([

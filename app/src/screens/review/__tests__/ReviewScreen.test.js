@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { buildMeasurement, createTestId } from "../../../../testing/fixtures.js";
-import { flushUpdates, renderScreen } from "../../../../testing/renderApp.js";
+import { flushUpdates, pressButton, renderScreen } from "../../../../testing/renderApp.js";
 import { ReviewScreen } from "../ReviewScreen.js";
 
 const SENSOR_CAPTURE = {
@@ -32,11 +32,6 @@ async function renderEditor(fields) {
 
 async function typeText(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
-  await flushUpdates();
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole("button", { name }));
   await flushUpdates();
 }
 
