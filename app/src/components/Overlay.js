@@ -1,24 +1,17 @@
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from "react-native";
+import { KeyboardAvoidingView, Pressable, StyleSheet } from "react-native";
 
 import { colors } from "../theme/index.js";
+import { AppModal } from "./AppModal.js";
 
 /** A modal layer over a scrim. Touching the scrim or the Android back button calls `onClose`. */
 export function Overlay({ isVisible, label, onClose, style, children }) {
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={label}
-      visible={isVisible}
-      onRequestClose={onClose}
-    >
+    <AppModal isTransparent isVisible={isVisible} label={label} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, style]}>
         <Pressable accessible={false} focusable={false} onPress={onClose} style={StyleSheet.absoluteFill} />
         {children}
       </KeyboardAvoidingView>
-    </Modal>
+    </AppModal>
   );
 }
 

@@ -1,5 +1,6 @@
 import { useEffect, useState } from "react";
 
+import { closeModals } from "../components/AppModal.js";
 import { InviteLinkDialog, MagicLinkDialog } from "../screens/auth/MailLinkDialogs.js";
 import { useDeviceAdapters } from "../state/services.js";
 import { parseMailLink } from "./mailLinks.js";
@@ -9,7 +10,15 @@ export function MailLinkHandler({ navigationRef }) {
   const { links } = useDeviceAdapters();
   const [link, setLink] = useState(null);
   const closeLink = () => setLink(null);
-  useEffect(() => links.subscribe((url) => setLink(parseMailLink(url))), [links]);
+
+  useEffect(() => {
+    return links.subscribe(async (url) => {
+      const mailLink = parseMailLink(url);
+      if (!mailLink) return;
+      await closeModals();
+      setLink(mailLink);
+    });
+  }, [links]);
 
   function openSignUp(invite) {
     closeLink();

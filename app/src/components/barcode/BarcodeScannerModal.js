@@ -1,11 +1,12 @@
 import { StatusBar } from "expo-status-bar";
 import { useRef, useState } from "react";
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useDeviceAdapters } from "../../state/services.js";
 import { colors, contentColumnStyle, radii, spacing, tones } from "../../theme/index.js";
 import { playHaptic } from "../../utils/haptics.js";
+import { AppModal } from "../AppModal.js";
 import { AppText } from "../AppText.js";
 import { IconButton } from "../Button.js";
 import { CameraPermissionNotice } from "../CameraPermissionNotice.js";
@@ -118,16 +119,9 @@ export function BarcodeScannerModal({ isVisible, onScan, onClose }) {
   }
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={TITLE}
-      visible={isVisible}
-      onRequestClose={onClose}
-    >
+    <AppModal isVisible={isVisible} label={TITLE} onClose={onClose}>
       <View style={styles.scanner}>{isVisible && <Scanner onScan={closeWithResult} onClose={onClose} />}</View>
-    </Modal>
+    </AppModal>
   );
 }
 

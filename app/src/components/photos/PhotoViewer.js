@@ -1,12 +1,13 @@
 import { describePhotoTime } from "@cubemark/common/inspections";
 import { StatusBar } from "expo-status-bar";
-import { ActivityIndicator, Modal, StyleSheet, View } from "react-native";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { usePhotoUri } from "../../state/media.js";
 import { useWorkspace } from "../../state/workspace.js";
 import { colors, sizes, spacing } from "../../theme/index.js";
+import { AppModal } from "../AppModal.js";
 import { AppText } from "../AppText.js";
 import { IconButton } from "../Button.js";
 import { Icon } from "../Icon.js";
@@ -50,13 +51,7 @@ export function PhotoViewer({ photos, firstNumber, index, onIndexChange, onClose
   }
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label="Photo viewer"
-      onRequestClose={onClose}
-    >
+    <AppModal isVisible label="Photo viewer" onClose={onClose}>
       <StatusBar style="light" />
       <GestureHandlerRootView style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
         <View style={styles.bar}>
@@ -75,7 +70,7 @@ export function PhotoViewer({ photos, firstNumber, index, onIndexChange, onClose
           {renderStepButton(1, "chevron-forward", "Next photo")}
         </View>
       </GestureHandlerRootView>
-    </Modal>
+    </AppModal>
   );
 }
 

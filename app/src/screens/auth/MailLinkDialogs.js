@@ -1,7 +1,7 @@
 import { describeError } from "@cubemark/common/api/errorMessages";
 import { getDeviceTimeZone } from "@cubemark/common/dates";
 import { ROLE_LABELS } from "@cubemark/common/labels";
-import { useQuery } from "@tanstack/react-query";
+import { keepPreviousData, useMutation, useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 
 import { ActionDialog } from "../../components/ActionDialog.js";
@@ -39,21 +39,39 @@ export function MagicLinkDialog({ token, onClose }) {
   );
 }
 
+function describeInvite({ workspaceName, email, role }) {
+  return {
+    icon: "people-outline",
+    title: `Join ${workspaceName}`,
+    message: `${email} is invited with the ${ROLE_LABELS[role]} role.`,
+  };
+}
+
+// Every state returns a `ConfirmDialog`, so that one modal stays mounted: iOS cannot swap two modals in one render.
 export function InviteLinkDialog({ token, onSignUp, onClose }) {
   const api = useApi();
   const { status, user } = useSession();
+  const { signOut } = useSessionActions();
   const acceptInvite = useAcceptInvite();
   const [isAwaitingSignIn, setIsAwaitingSignIn] = useState(false);
-  const preview = useQuery({ queryKey: ["invitePreview", token], queryFn: () => api.previewInvite(token) });
+  const preview = useQuery({
+    queryKey: ["invitePreview", token],
+    queryFn: () => api.previewInvite(token),
+    // Signing out empties the query cache.
+    placeholderData: keepPreviousData,
+  });
+  const invite = preview.data;
+  const acceptance = useMutation({ mutationFn: () => acceptInvite(invite, { token }), onSuccess: () => onClose() });
 
-  if (preview.isPending || (isAwaitingSignIn && status !== "signedIn")) return null;
-  if (preview.isError) {
+  if ((preview.isPending && !preview.isFetched) || (isAwaitingSignIn && status !== "signedIn")) return null;
+  if (!preview.isSuccess) {
     return (
       <ConfirmDialog
         isVisible
         icon="alert-circle-outline"
-        title="Couldn't open this invite"
-        message={describeError(preview.error)}
+        tone="warning"
+        title="Can't open this invite"
+        message={preview.error ? describeError(preview.error) : "Trying again…"}
         confirmTitle="Try again"
         cancelTitle="Close"
         isBusy={preview.isFetching}
@@ -63,12 +81,7 @@ export function InviteLinkDialog({ token, onSignUp, onClose }) {
     );
   }
 
-  const invite = preview.data;
-  const summary = {
-    icon: "people-outline",
-    title: `Join ${invite.workspaceName}`,
-    message: `${invite.email} is invited with the ${ROLE_LABELS[invite.role]} role.`,
-  };
+  const summary = describeInvite(invite);
   if (status !== "signedIn") {
     return (
       <ConfirmDialog
@@ -82,31 +95,27 @@ export function InviteLinkDialog({ token, onSignUp, onClose }) {
     );
   }
   if (user.email !== invite.email) {
-    return <OtherAccountDialog {...summary} onClose={onClose} />;
+    return (
+      <ConfirmDialog
+        {...summary}
+        isVisible
+        message={`${summary.message} You are signed in as ${user.email}; your unsent work stays on this device.`}
+        confirmTitle="Sign out and continue"
+        cancelTitle="Not now"
+        onConfirm={signOut}
+        onCancel={onClose}
+      />
+    );
   }
   return (
-    <ActionDialog
+    <ConfirmDialog
       {...summary}
+      isVisible
+      error={acceptance.error && describeError(acceptance.error)}
       confirmTitle="Accept invite"
       cancelTitle="Not now"
-      action={() => acceptInvite(invite, { token })}
-      onClose={onClose}
-    />
-  );
-}
-
-function OtherAccountDialog({ icon, title, message, onClose }) {
-  const { user } = useSession();
-  const { signOut } = useSessionActions();
-  return (
-    <ConfirmDialog
-      isVisible
-      icon={icon}
-      title={title}
-      message={`${message} You are signed in as ${user.email}; your unsent work stays on this device.`}
-      confirmTitle="Sign out and continue"
-      cancelTitle="Not now"
-      onConfirm={signOut}
+      isBusy={acceptance.isPending}
+      onConfirm={() => acceptance.mutate()}
       onCancel={onClose}
     />
   );
