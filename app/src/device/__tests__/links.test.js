@@ -2,7 +2,11 @@ import * as Linking from "expo-linking";
 
 import { links } from "../links.js";
 
-jest.mock("expo-linking", () => ({ getLinkingURL: jest.fn(), addEventListener: jest.fn() }));
+jest.mock("expo-linking", () => ({
+  getLinkingURL: jest.fn(),
+  clearInitialURL: jest.fn(),
+  addEventListener: jest.fn(),
+}));
 
 const URL = "cubemark://magic?token=abc";
 
@@ -13,6 +17,15 @@ test("the link of a cold start is delivered at once", () => {
   Linking.getLinkingURL.mockReturnValue(URL);
   links.subscribe(onUrl);
   expect(onUrl.mock.calls).toEqual([[URL]]);
+});
+
+test("a delivered link is not delivered to a later subscriber", () => {
+  const onUrl = jest.fn();
+  Linking.getLinkingURL.mockReturnValue(URL);
+  Linking.clearInitialURL.mockImplementation(() => Linking.getLinkingURL.mockReturnValue(null));
+  links.subscribe(() => {});
+  links.subscribe(onUrl);
+  expect(onUrl).not.toHaveBeenCalled();
 });
 
 test("a link opened while the app runs is delivered", () => {
