@@ -3,6 +3,8 @@ import { CameraView } from "expo-camera";
 import { StyleSheet } from "react-native";
 
 const SCANNER_SETTINGS = { barcodeTypes: Object.keys(BARCODE_TYPE_LABELS) };
+// A code with a binary payload has no text, which Android reports as this string.
+const ANDROID_NO_TEXT = "null";
 
 /**
  * Fills its parent with the camera picture. It needs the camera permission.
@@ -12,9 +14,9 @@ const SCANNER_SETTINGS = { barcodeTypes: Object.keys(BARCODE_TYPE_LABELS) };
  * @param {() => void} props.onError Called when the camera cannot start.
  */
 function ScannerView({ isTorchOn, onScan, onError }) {
-  function handleBarcodeScanned({ data, type }) {
-    // A code with a binary payload has no text.
-    if (data) onScan({ barcode: data, barcodeType: type });
+  // On Android `data` is ML Kit's display text, which can omit part of the code, and `raw` is the whole code.
+  function handleBarcodeScanned({ data, raw, type }) {
+    if (data && data !== ANDROID_NO_TEXT) onScan({ barcode: raw ?? data, barcodeType: type });
   }
 
   return (

@@ -18,10 +18,19 @@ test("reports the code and its symbology", () => {
   expect(onScan.mock.calls).toEqual([[{ barcode: "4006381333931", barcodeType: "ean13" }]]);
 });
 
-test("ignores a code that has no text", () => {
+test("reports Android's raw value instead of its display text", () => {
+  const onScan = jest.fn();
+  const raw = "MEBKM:TITLE:PO-48213;URL:https://example.com;;";
+
+  fireEvent(renderCamera({ onScan }), "barcodeScanned", { data: "https://example.com", raw, type: "qr" });
+
+  expect(onScan.mock.calls).toEqual([[{ barcode: raw, barcodeType: "qr" }]]);
+});
+
+test.each([null, "null"])("ignores a code whose text is %p", (data) => {
   const onScan = jest.fn();
 
-  fireEvent(renderCamera({ onScan }), "barcodeScanned", { data: null, type: "datamatrix" });
+  fireEvent(renderCamera({ onScan }), "barcodeScanned", { data, type: "datamatrix" });
 
   expect(onScan).not.toHaveBeenCalled();
 });
