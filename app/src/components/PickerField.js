@@ -12,9 +12,10 @@ import { Sheet } from "./Sheet.js";
 import { Touchable } from "./Touchable.js";
 
 function OptionPicker({ label, options, value, onChange, style }) {
+  // The native pickers do not read `aria-label`.
   return (
     <Picker
-      aria-label={label}
+      accessibilityLabel={label}
       prompt={label}
       selectedValue={value}
       onValueChange={(selectedValue) => onChange(selectedValue)}

@@ -25,3 +25,8 @@ test("the platform's picker reports the chosen value once", async () => {
   selectOption("in");
   expect(onChange.mock.calls).toEqual([["in"]]);
 });
+
+test("screen readers find the picker by its label", async () => {
+  await renderScreen(() => <PickerField label="Unit" options={OPTIONS} value="cm" onChange={() => {}} />);
+  expect(screen.getByLabelText("Unit")).toBeOnTheScreen();
+});
