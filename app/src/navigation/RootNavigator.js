@@ -17,6 +17,9 @@ const NAVIGATION_THEME = {
   colors: { ...DefaultTheme.colors, primary: tones.primary.solid, background: colors.page },
 };
 
+// From iOS 26 a swipe anywhere goes back by default, which would take the drags on corners and on the 3D snapshot.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 function selectStack({ status, workspace }, isPasswordPromptDue) {
   if (status === "signedOut") return { key: "signedOut", screens: SIGNED_OUT_SCREENS };
   if (isPasswordPromptDue) return { key: "password", screens: PASSWORD_SCREENS };
@@ -49,7 +52,7 @@ export function RootNavigator() {
       ) : (
         // A new key starts a new stack, so that no screen outlives the user or workspace it was opened for.
         <NavigationContainer key={key} ref={navigationRef} theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
-          <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
             {Object.entries(screens).map(([name, component]) => (
               <Stack.Screen key={name} name={name} component={component} />
             ))}
