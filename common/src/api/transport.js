@@ -46,7 +46,9 @@ export function createTransport({ baseUrl, getToken, onUnauthorized, onReachable
 
     const serverTimeMs = Number(response.headers[SERVER_TIME_HEADER]);
     if (!serverTimeMs) throwUnreachable(`${config.method} ${config.url} was answered without ${SERVER_TIME_HEADER}`);
-    onReachable?.({ serverTimeMs, sentAtMs, receivedAtMs: Date.now() });
+    // A response from the HTTP cache repeats the server time of its first download.
+    const isCacheable = /max-age/.test(response.headers["cache-control"]);
+    if (!isCacheable) onReachable?.({ serverTimeMs, sentAtMs, receivedAtMs: Date.now() });
 
     if (response.status === 401 && token) onUnauthorized?.(token);
     if (response.status >= 400) throw createResponseError(response);

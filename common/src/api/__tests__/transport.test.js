@@ -54,6 +54,21 @@ test("a refused binary request rejects with the server's code", async () => {
   await expect(sendRequest({ ...REQUEST, responseType: "arraybuffer" })).rejects.toMatchObject({ code: "not_found" });
 });
 
+test("a response reports the server time", async () => {
+  const onReachable = vi.fn();
+  const sendRequest = await createTransportTo(respondWith(200, {}), { onReachable });
+  await sendRequest(REQUEST);
+  expect(onReachable).toHaveBeenCalledWith(expect.objectContaining({ serverTimeMs: 1_800_000_000_000 }));
+});
+
+test("a cacheable response does not report the server time", async () => {
+  const onReachable = vi.fn();
+  const headers = { ...SERVER_HEADERS, "Cache-Control": "private, max-age=86400, immutable" };
+  const sendRequest = await createTransportTo(respondWith(200, {}, headers), { onReachable });
+  await sendRequest(REQUEST);
+  expect(onReachable).not.toHaveBeenCalled();
+});
+
 test("a 401 reports the refused token", async () => {
   const onUnauthorized = vi.fn();
   const sendRequest = await createTransportTo(respondWith(401, { code: "unauthorized" }), { onUnauthorized });
