@@ -23,7 +23,6 @@ const EXPECTED_ANDROID_PERMISSIONS = [
   "VIBRATE",
   "WRITE_EXTERNAL_STORAGE",
 ];
-// expo-dev-client adds the local network text.
 const EXPECTED_IOS_USAGES = ["Camera", "LocalNetwork", "PhotoLibrary"];
 
 function runCommand(command, commandArguments, cwd) {
