@@ -13,7 +13,8 @@ export function createSender({ api, records, lostEdits, clock }) {
       return api.updateMeasurement(entry.id, buildUpdatePayload(entry, change, updatedAtMs));
     }
     await api.deleteMeasurement(entry.id, buildChangeParameters(change, updatedAtMs));
-    return null;
+    // A replayed deletion also succeeds when a later edit has restored the record.
+    return catchNotFound(api.getMeasurement(entry.id));
   }
 
   // The notice is written before the change is removed: after a crash between the two, the replay loses again.

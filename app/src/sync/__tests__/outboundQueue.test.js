@@ -13,6 +13,7 @@ import { createErrorResponse } from "../../../testing/stubRecords.js";
 
 const CREATE_ROUTE = "POST /measurements";
 const UPDATE_ROUTE = "PATCH /measurements/:id";
+const DELETE_ROUTE = "DELETE /measurements/:id";
 
 const hasReference = (reference) => (request) => request.body.reference === reference;
 
@@ -181,6 +182,19 @@ describe("changes around a request", () => {
     delete server.routes[CREATE_ROUTE];
     await phone.sync();
     expect(phone.getRecord(id)).toMatchObject({ notes: "dented", syncState: "synced" });
+  });
+
+  test("a replayed deletion does not hide a record that a later edit has restored", async () => {
+    const { id } = buildMeasurement();
+    const { phone, server } = await startStubPhone({ measurements: [{ id }] });
+    server.routes[DELETE_ROUTE] = loseResponse;
+    await phone.delete(id);
+    await advanceTime(0);
+    server.saveMeasurement({ id, notes: "restored", deleted: false, updatedAt: new Date().toISOString() });
+    await phone.sync();
+    delete server.routes[DELETE_ROUTE];
+    await phone.sync();
+    expect(phone.getRecord(id)).toMatchObject({ notes: "restored", syncState: "synced" });
   });
 
   test("saving one draft twice makes one record and one request", async () => {
