@@ -8,10 +8,10 @@ import { createRecordActions } from "./recordActions.js";
 import { createRecordStore } from "./recordStore.js";
 import { createSyncEngine } from "./syncEngine.js";
 
-// The app was killed between queueing an inspection and removing its draft.
-async function removeSubmittedDrafts({ drafts, records }) {
-  for (const { workspaceId, kind, id } of Object.values(drafts.state.getState())) {
-    if (kind === "inspection" && records.getEntry(id)) await drafts.removeDraft({ workspaceId, kind }, id);
+// The app was killed between queueing a new record and removing its draft. A draft with `editedRecord` is an edit.
+async function removeSavedDrafts({ drafts, records }) {
+  for (const { workspaceId, kind, id, draft } of Object.values(drafts.state.getState())) {
+    if (!draft.editedRecord && records.getEntry(id)) await drafts.removeDraft({ workspaceId, kind }, id);
   }
 }
 
@@ -48,7 +48,7 @@ export async function openUserSession({ userId, token, deviceAdapters, server, c
   const engine = createSyncEngine({ ...stores, api, clock, time, connection, files, network, openLiveConnection });
   const actions = createRecordActions({ ...stores, clock, createId, onQueued: engine.requestPush });
 
-  await removeSubmittedDrafts(stores);
+  await removeSavedDrafts(stores);
   if (!partition.hasUnreadableValues) await media.deleteOrphanFiles();
 
   async function close() {
