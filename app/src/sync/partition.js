@@ -5,6 +5,8 @@ import { createLock } from "./lock.js";
 
 const FORMAT_VERSION = 1;
 const VERSION_KEY = "cubemark/version";
+const RESERVE_KEY = "cubemark/reserve";
+const RESERVE_BYTE_COUNT = 32_768;
 
 /** Marks a new store with `FORMAT_VERSION`, and rejects a store that another app version wrote. */
 export async function checkFormatVersion(keyValueStore) {
@@ -14,6 +16,16 @@ export async function checkFormatVersion(keyValueStore) {
   } else if (Number(storedVersion) !== FORMAT_VERSION) {
     throw new LocalError("storage_version", `Store format is ${storedVersion}; expected ${FORMAT_VERSION}`);
   }
+}
+
+/**
+ * Occupies space that saves cannot use. Sending a record writes its file keys and the server's version, so a queue
+ * that has filled the storage can be sent only after `partition.releaseReservedSpace`.
+ */
+export async function reserveSpace(keyValueStore) {
+  if ((await keyValueStore.getItem(RESERVE_KEY)) !== null) return;
+  // Full storage must not prevent a launch. The next launch tries again.
+  await keyValueStore.setItem(RESERVE_KEY, "0".repeat(RESERVE_BYTE_COUNT)).catch(() => {});
 }
 
 // An upper bound of the UTF-8 size in Android's SQLite file, which holds the key in both the table and its index.
@@ -102,6 +114,8 @@ export async function openPartition(keyValueStore, userId) {
       await runWrite(() => keyValueStore.multiRemove(keys));
       keys.forEach((key) => setByteCount(key, 0));
     },
+
+    releaseReservedSpace: () => runWrite(() => keyValueStore.removeItem(RESERVE_KEY)),
 
     /** Waits for earlier writes and rejects later ones, so that a late response cannot overwrite a newer session. */
     close() {

@@ -3,7 +3,7 @@ import { createStore } from "zustand/vanilla";
 import { createClock } from "./clock.js";
 import { LocalError } from "./errors.js";
 import { createLock } from "./lock.js";
-import { checkFormatVersion } from "./partition.js";
+import { checkFormatVersion, reserveSpace } from "./partition.js";
 import { openUserSession } from "./userSession.js";
 
 const LOGIN_KEY = "cubemark/login";
@@ -91,6 +91,7 @@ export function createSessionManager({ deviceAdapters, createApiClient, openLive
 
   async function restoreSession() {
     await checkFormatVersion(keyValueStore);
+    await reserveSpace(keyValueStore);
     clock.restoreCalibration(await readJson(CLOCK_KEY).catch(() => null));
     const login = await readJson(LOGIN_KEY);
     // SecureStore throws when a backup was restored without its encryption key. Signing in again replaces the token.

@@ -20,7 +20,7 @@ const OFFLINE_PROBE_DELAY_MS = 1000;
  * @param {object} context The stores and adapters of `openUserSession`.
  */
 export function createSyncEngine(context) {
-  const { account, feeds, drafts, connection, network, openLiveConnection } = context;
+  const { partition, account, feeds, drafts, connection, network, openLiveConnection } = context;
   const runExclusive = createLock();
   const feed = createChangeFeed({ ...context, runExclusive });
   const trimCache = createCacheTrimmer(context);
@@ -44,9 +44,14 @@ export function createSyncEngine(context) {
   }
 
   async function pushChanges() {
-    await runExclusive(() => trimCache(account.getOpenWorkspace()?.id));
-    const retryDelayMs = await queue.drain();
-    if (retryDelayMs !== null) pushTask.runAfter(retryDelayMs);
+    try {
+      await runExclusive(() => trimCache(account.getOpenWorkspace()?.id));
+      const retryDelayMs = await queue.drain();
+      if (retryDelayMs !== null) pushTask.runAfter(retryDelayMs);
+    } catch (error) {
+      if (error.code === "device_storage_full") await partition.releaseReservedSpace();
+      throw error;
+    }
   }
 
   async function refreshAccount() {

@@ -7,6 +7,15 @@ function findKey(phone, fragment) {
   return [...phone.deviceAdapters.keyValueStore.values.keys()].find((key) => key.includes(fragment));
 }
 
+/** Rejects each later write that would make `store` larger than it is now. */
+function limitToCurrentSize(store) {
+  const getSize = (values) => [...values].flat().join("").length;
+  const maxSize = getSize(store.values);
+  const { setItem } = store;
+  store.setItem = (key, text) =>
+    getSize(new Map(store.values).set(key, text)) > maxSize ? rejectCall() : setItem(key, text);
+}
+
 async function startOffline(serverOptions) {
   const setup = await startStubPhone(serverOptions);
   setup.server.isOffline = true;
@@ -48,6 +57,18 @@ describe("records", () => {
 
     await phone.create();
     expect(phone.session.partition.state.getState().storageError).toBeNull();
+  });
+
+  test("a queue that has filled the storage is still sent", async () => {
+    const { phone, server, store } = await startOffline();
+    await phone.create({ photos: [await phone.takePhoto()] });
+    await phone.create();
+    limitToCurrentSize(store);
+    server.isOffline = false;
+    await advanceTime(60_000);
+
+    expect(server.measurements.size).toBe(2);
+    expect(phone.countUnsent()).toBe(0);
   });
 
   test.each(["getItem", "getAllKeys", "multiGet"])("a failing %s is an error, not an empty store", async (method) => {
@@ -173,6 +194,26 @@ describe("drafts", () => {
 
     expect([...phone.deviceAdapters.files.contents.keys()]).toEqual([sharedPhoto.path]);
     expect(findKey(phone, "/draft/")).toBeUndefined();
+  });
+
+  test("the draft of a measurement that was saved just before a crash is not offered again", async () => {
+    const { phone } = await startOffline();
+    const scope = { workspaceId: phone.workspaceId, kind: "measurement" };
+    const { id } = await phone.create();
+    phone.session.drafts.saveDraft(scope, { id });
+    await phone.session.drafts.flushDrafts();
+    await phone.restart();
+    expect(phone.session.drafts.getDraft(scope, id)).toBeNull();
+  });
+
+  test("the draft of an unfinished edit survives a restart", async () => {
+    const { phone } = await startOffline();
+    const scope = { workspaceId: phone.workspaceId, kind: "measurement" };
+    const editedRecord = await phone.create();
+    phone.session.drafts.saveDraft(scope, { id: editedRecord.id, editedRecord });
+    await phone.session.drafts.flushDrafts();
+    await phone.restart();
+    expect(phone.session.drafts.getDraft(scope, editedRecord.id)).not.toBeNull();
   });
 
   test("a draft that was submitted just before a crash is not offered again", async () => {
