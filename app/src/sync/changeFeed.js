@@ -1,8 +1,5 @@
-import { getMeasurementTitle } from "@cubemark/common/measurements";
-
 import { MAX_CACHED_RECORD_COUNT } from "./cacheLimits.js";
 import { applyServerVersion, createEntry } from "./entries.js";
-import { catchNotFound } from "./errors.js";
 import { getRecordTimeMs } from "./recordView.js";
 
 export const MAX_PAGE_SIZE = 200;
@@ -30,7 +27,7 @@ function hasUnlistedChanges(page, since) {
  * cache holds every measurement captured after `completeAfterMs`, as of `sequence`. It is written after the
  * records, so a crash repeats a page instead of skipping it.
  */
-export function createChangeFeed({ api, records, feeds, lostEdits, runExclusive }) {
+export function createChangeFeed({ api, records, feeds, overwriteTracker, runExclusive }) {
   /** Removes the workspace's synced records, except those in `keptIds`. Unsent changes stay. */
   async function clearCache(workspaceId, keptIds = new Set()) {
     await feeds.removeValue(workspaceId);
@@ -50,18 +47,13 @@ export function createChangeFeed({ api, records, feeds, lostEdits, runExclusive 
     ];
     await clearCache(workspaceId, new Set(upserts.map(([id]) => id)));
     await records.updateEntries(upserts);
+    await overwriteTracker.checkTrackedEdits(workspaceId);
     const completeAfterMs = measurements.nextCursor ? Math.min(...measurements.items.map(getRecordTimeMs)) : 0;
     await feeds.mergeValue(workspaceId, { sequence, completeAfterMs });
   }
 
-  async function reportOverwrittenEdit(workspaceId, { measurementId, changeId }) {
-    const measurement = records.getRecord(measurementId) ?? (await catchNotFound(api.getMeasurement(measurementId)));
-    const title = measurement ? getMeasurementTitle(measurement) : "Deleted measurement";
-    await lostEdits.mergeValue(changeId ?? measurementId, { workspaceId, measurementId, title, code: "edit_conflict" });
-  }
-
   async function applyPage(workspaceId, page) {
-    for (const edit of page.overwrittenEdits) await reportOverwrittenEdit(workspaceId, edit);
+    for (const edit of page.overwrittenEdits) await overwriteTracker.reportOverwrittenEdit(workspaceId, edit);
     records.markDeleted(page.deletedMeasurementIds);
     await records.updateEntries([
       ...createUpserts("measurement", page.measurements),

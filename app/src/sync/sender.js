@@ -5,7 +5,7 @@ import { catchNotFound } from "./errors.js";
 import { buildChangeParameters, buildCreatePayload, buildInspectionPayload, buildUpdatePayload } from "./payloads.js";
 
 /** Returns `sendChange(id)`, which sends a record's first change and stores the outcome. Other failures reject. */
-export function createSender({ api, records, lostEdits, clock }) {
+export function createSender({ api, records, lostEdits, overwriteTracker, clock }) {
   async function requestChange(entry, change, updatedAtMs) {
     if (entry.kind === "inspection") return api.submitInspection(buildInspectionPayload(entry, change, updatedAtMs));
     if (change.action === "create") return api.createMeasurement(buildCreatePayload(entry, change, updatedAtMs));
@@ -51,6 +51,9 @@ export function createSender({ api, records, lostEdits, clock }) {
     const updatedAtMs = Math.max(clock.resolveTimestamp(change.timestamp), change.minUpdatedAtMs);
     try {
       const record = await fetchOutcome(entry, change, updatedAtMs);
+      if (change.action !== "create") {
+        await overwriteTracker.trackEdit(entry.workspaceId, { measurementId: id, changeId: change.changeId });
+      }
       if (!record || record.deleted) records.markDeleted([id]);
       await records.updateEntry(id, (current) => acknowledgeChange(current, { updatedAtMs, record }));
     } catch (error) {

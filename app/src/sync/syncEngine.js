@@ -6,6 +6,7 @@ import { createCacheTrimmer } from "./cacheLimits.js";
 import { createChangeFeed } from "./changeFeed.js";
 import { createLock } from "./lock.js";
 import { createOutboundQueue } from "./outboundQueue.js";
+import { createOverwriteTracker } from "./overwrittenEdits.js";
 import { createSender } from "./sender.js";
 import { refreshTodayRemainder } from "./todayTotals.js";
 import { createUploader } from "./uploads.js";
@@ -22,14 +23,15 @@ const OFFLINE_PROBE_DELAY_MS = 1000;
 export function createSyncEngine(context) {
   const { partition, account, feeds, drafts, connection, network, openLiveConnection } = context;
   const runExclusive = createLock();
-  const feed = createChangeFeed({ ...context, runExclusive });
+  const overwriteTracker = createOverwriteTracker(context);
+  const feed = createChangeFeed({ ...context, overwriteTracker, runExclusive });
   const trimCache = createCacheTrimmer(context);
   const refreshNames = createNameRefresher(context);
   const queue = createOutboundQueue({
     ...context,
     runExclusive,
     uploadFiles: createUploader(context),
-    sendChange: createSender(context),
+    sendChange: createSender({ ...context, overwriteTracker }),
   });
   const pushTask = createBackgroundTask(pushChanges);
   const pullTask = createBackgroundTask(pullChanges);

@@ -42,6 +42,7 @@ export async function openUserSession({ userId, token, deviceAdapters, server, c
     account: createAccountStore({ api, partition, userId }),
     feeds: createCollection(partition, "feed"),
     lostEdits: createCollection(partition, "lostEdit"),
+    sentEdits: createCollection(partition, "sentEdits"),
     preferences: createCollection(partition, "preferences"),
   };
   const openLiveConnection = (options) => server.openLiveConnection({ ...options, token });

@@ -113,6 +113,50 @@ describe("pulling", () => {
   });
 });
 
+describe("an accepted edit that is overwritten", () => {
+  async function startWithOverwrittenEdit() {
+    const { id } = buildMeasurement();
+    const { phone, server } = await startStubPhone({ measurements: [{ id, reference: "PO-1" }] });
+    await phone.update(id, { notes: "earlier" });
+    await phone.sync();
+    const { changeId } = server.listRequests(UPDATE_ROUTE)[0].body;
+    server.routes["GET /measurements/:id/history"] = () => ({ items: [{ changeId, outcome: "overwritten" }] });
+    const overwriteEdit = () => {
+      server.saveMeasurement({ id, notes: "later" });
+      server.overwrittenEdits.push({ measurementId: id, changeId });
+    };
+    async function signInAgain() {
+      await phone.manager.signOut();
+      await phone.signIn({ token: "new-token", user: server.user });
+    }
+    return { phone, server, overwriteEdit, signInAgain };
+  }
+
+  test("while the user is signed out is reported after sign-in", async () => {
+    const { phone, overwriteEdit, signInAgain } = await startWithOverwrittenEdit();
+    overwriteEdit();
+    await signInAgain();
+    expect(phone.listLostEdits()).toMatchObject([{ title: "PO-1", code: "edit_conflict" }]);
+  });
+
+  test("while the phone is far behind the feed is reported after the reload", async () => {
+    const { phone, server, overwriteEdit } = await startWithOverwrittenEdit();
+    buildMeasurements(3000).forEach(server.saveMeasurement);
+    overwriteEdit();
+    await phone.sync();
+    expect(phone.listLostEdits()).toMatchObject([{ title: "PO-1", code: "edit_conflict" }]);
+  });
+
+  test("is not reported again once its notice is dismissed", async () => {
+    const { phone, overwriteEdit, signInAgain } = await startWithOverwrittenEdit();
+    overwriteEdit();
+    await phone.sync();
+    await phone.session.lostEdits.removeValue(phone.listLostEdits()[0].id);
+    await signInAgain();
+    expect(phone.listLostEdits()).toEqual([]);
+  });
+});
+
 describe("large workspaces", () => {
   test("a first sign-in fetches only the newest page", async () => {
     const measurements = buildMeasurements(1000);
