@@ -1,5 +1,5 @@
 import { addMember, createAccount, createCompany, createMeasurement } from "../support/accounts.js";
-import { disconnectApi, getVisibleText, reconnectApi, signInToApp } from "../support/app.js";
+import { disconnectApi, getVisibleText, reconnectApi, signInToApp, submitSignIn } from "../support/app.js";
 import { expect, test } from "../support/fixtures.js";
 import { getButton, getHeading } from "../support/locators.js";
 import {
@@ -72,6 +72,20 @@ test("a cold start without a connection keeps the records and the queue", async 
 
   await expect(getHeading(page, "Nothing left to send")).toBeVisible();
   await waitForStoredMeasurements(account, account.personalWorkspace, 2);
+});
+
+test("after a corrupt login, signing in again sends the queue", async ({ page }) => {
+  const { workspace, member } = await signInAsMember(page);
+  await disconnectApi(page);
+  await saveManualMeasurement(page, "PO-1");
+  await page.evaluate(() => localStorage.setItem("cubemark/login", "{"));
+  await page.reload();
+
+  await getButton(page, "Sign in again").click();
+  await reconnectApi(page);
+  await submitSignIn(page, member);
+
+  expect(await waitForStoredMeasurements(member, workspace, 1)).toMatchObject([{ reference: "PO-1" }]);
 });
 
 test("a queued record keeps the divisor that the operator saw", async ({ page }) => {

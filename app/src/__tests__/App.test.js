@@ -1,5 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
+import { createTestId } from "../../testing/fixtures.js";
+import { createMemoryAdapters } from "../../testing/memoryAdapters.js";
 import { renderApp } from "../../testing/renderApp.js";
 import { App } from "../App.js";
 
@@ -18,4 +20,11 @@ test("a crash offers a retry that restores the app", async () => {
   await renderApp(App, { deviceAdapters: { links: { subscribe } } });
   fireEvent.press(screen.getByRole("button", { name: "Try again" }));
   expect(await screen.findByText("No measurements yet")).toBeOnTheScreen();
+});
+
+test("data from a newer version asks for an update", async () => {
+  const deviceAdapters = { ...createMemoryAdapters(createTestId), links: NO_LINKS };
+  await deviceAdapters.keyValueStore.setItem("cubemark/version", "2");
+  await renderApp(App, { isSignedIn: false, deviceAdapters });
+  expect(screen.getByText("Cubemark needs an update")).toBeOnTheScreen();
 });

@@ -4,11 +4,13 @@ import { SafeAreaView } from "react-native-safe-area-context";
 import { colors } from "../theme/index.js";
 import { ErrorState } from "./StateView.js";
 
-/** Fills the window when no navigator can be shown. */
-export function FailureScreen({ title, message, onRetry }) {
+/** Fills the window when no navigator can be shown. `children` are further buttons. */
+export function FailureScreen({ title, message, onRetry, children }) {
   return (
     <SafeAreaView style={styles.screen}>
-      <ErrorState title={title} message={message} onRetry={onRetry} />
+      <ErrorState title={title} message={message} onRetry={onRetry}>
+        {children}
+      </ErrorState>
     </SafeAreaView>
   );
 }

@@ -34,11 +34,12 @@ export function MissingState({ icon, title, message }) {
   );
 }
 
-export function ErrorState({ title, error, message = describeError(error), onRetry }) {
+export function ErrorState({ title, error, message = describeError(error), onRetry, children }) {
   const icon = error?.isUnreachable ? "cloud-offline-outline" : "alert-circle-outline";
   return (
     <EmptyState icon={icon} tone="danger" title={title} message={message}>
       <Button title="Try again" icon="refresh" variant="tinted" onPress={onRetry} />
+      {children}
     </EmptyState>
   );
 }

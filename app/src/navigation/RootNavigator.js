@@ -1,14 +1,14 @@
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
-import { FailureScreen } from "../components/FailureScreen.js";
 import { LoadingState } from "../components/StateView.js";
 import { useIsPasswordPromptDue } from "../state/passwordPrompt.js";
-import { useSession, useSessionActions } from "../state/session.js";
+import { useSession } from "../state/session.js";
 import { colors, tones } from "../theme/index.js";
 import { MailLinkHandler } from "./MailLinkHandler.js";
 import { ACCOUNT_SCREENS, PASSWORD_SCREENS, SIGNED_OUT_SCREENS } from "./accountScreens.js";
 import { WORKSPACE_SCREENS } from "./screens.js";
+import { StorageErrorScreen } from "./StorageErrorScreen.js";
 
 const Stack = createNativeStackNavigator();
 
@@ -29,19 +29,10 @@ function selectStack({ status, workspace }, isPasswordPromptDue) {
 
 export function RootNavigator() {
   const session = useSession();
-  const { retryLoad } = useSessionActions();
   const isPasswordPromptDue = useIsPasswordPromptDue();
   const navigationRef = useNavigationContainerRef();
 
-  if (session.status === "storageError") {
-    return (
-      <FailureScreen
-        title="Can't read this device's storage"
-        message="Nothing was deleted. Free up some space or restart the device, then try again."
-        onRetry={retryLoad}
-      />
-    );
-  }
+  if (session.status === "storageError") return <StorageErrorScreen error={session.error} />;
 
   const isLoading = session.status === "loading";
   const { key, screens } = selectStack(session, isPasswordPromptDue);
