@@ -1,3 +1,5 @@
+import { getMeasurementTitle } from "@cubemark/common/measurements";
+
 import { listPendingFileIds, MODEL_FILE_ID, removeFile, setFileKey } from "./entries.js";
 import { LocalError } from "./errors.js";
 
@@ -6,13 +8,20 @@ function isUnusableFile(error) {
 }
 
 /** Returns `uploadFiles(id, onUploaded)`, which uploads the files of a record's first change and stores their keys. */
-export function createUploader({ api, records, files }) {
+export function createUploader({ api, records, lostEdits, files }) {
   async function uploadFile(entry, fileId) {
     const { path } = entry.files[fileId];
     if (!(await files.hasFile(path))) throw new LocalError("file_missing", `File ${path} does not exist`);
     const contentType = fileId === MODEL_FILE_ID ? "application/octet-stream" : "image/jpeg";
     const { fileKey } = await api.uploadMedia(entry.workspaceId, await files.getUploadPart(path, contentType));
     await records.updateEntry(entry.id, (current) => current && setFileKey(current, fileId, fileKey));
+  }
+
+  // The user can remove a photo from a refused record but not its snapshot, which must not block the figures.
+  async function dropSnapshot({ id, workspaceId }) {
+    const title = getMeasurementTitle(records.getRecord(id));
+    await lostEdits.mergeValue(id, { workspaceId, measurementId: id, title, code: "snapshot_unusable" });
+    await records.updateEntry(id, (current) => removeFile(current, MODEL_FILE_ID));
   }
 
   return async function uploadFiles(id, onUploaded) {
@@ -24,9 +33,8 @@ export function createUploader({ api, records, files }) {
         await uploadFile(entry, fileId);
         onUploaded();
       } catch (error) {
-        // The user can remove a photo from a refused record but not its snapshot, which must not block the figures.
         if (fileId !== MODEL_FILE_ID || !isUnusableFile(error)) throw error;
-        await records.updateEntry(id, (current) => removeFile(current, fileId));
+        await dropSnapshot(entry);
       }
     }
   };

@@ -28,6 +28,7 @@ const MESSAGES_BY_CODE = {
   storage_full: "The server has no room for more files. Tell your administrator.",
   upload_failed: "Upload failed – retry",
   file_missing: "A photo is no longer on this device. Remove it, or take it again.",
+  snapshot_unusable: "Its file was missing or damaged. The measurement itself is not affected.",
   unknown_file_key: "A photo is no longer on the server. Remove it, or take it again.",
   device_storage_full: "This device couldn't save your work. Free up some storage and try again.",
   storage_unreadable: "Some data saved on this device can't be read. It has been left untouched.",

@@ -20,6 +20,7 @@ function QueueBanner({ isOffline, queuedCount, onPress }) {
 function LostEditNotice({ lostEdit: { id, measurementId, title, code } }) {
   const navigation = useNavigation();
   const { dismissLostEdit } = useSyncActions();
+  const subject = code === "snapshot_unusable" ? "The 3D snapshot of" : "Your change to";
 
   function dismissNotice() {
     dismissLostEdit(id).catch((error) => showErrorToast("Couldn't dismiss the notice", describeError(error)));
@@ -28,7 +29,7 @@ function LostEditNotice({ lostEdit: { id, measurementId, title, code } }) {
   return (
     <Banner
       icon="git-compare-outline"
-      title={`Your change to ${truncateText(title)} wasn't kept`}
+      title={`${subject} ${truncateText(title)} wasn't kept`}
       message={describeError({ code })}
     >
       <BannerActions

@@ -109,6 +109,15 @@ describe("uploads", () => {
     expect(phone.getRecord(id)).toMatchObject({ syncState: "synced", modelFileKey: null });
   });
 
+  test("the operator is told that the server rejected a snapshot", async () => {
+    const { phone, server } = await startStubPhone();
+    server.routes[UPLOAD_ROUTE] = failWith(422, "unsupported_media");
+    const modelPath = await phone.session.media.storeModelFile(new Uint8Array(1), "snapshot");
+    const { id } = await phone.create({ reference: "PO-1", modelPath });
+    await advanceTime(0);
+    expect(phone.listLostEdits()).toMatchObject([{ measurementId: id, title: "PO-1", code: "snapshot_unusable" }]);
+  });
+
   test("a record that was deleted before it was sent uploads nothing and leaves no file", async () => {
     const { phone, server } = await startStubPhone();
     server.isOffline = true;
