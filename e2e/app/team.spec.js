@@ -66,6 +66,19 @@ test("an invite link waits for an existing account to sign in", async ({ page })
   await expect(getCompanyRow(page)).toContainText("Member");
 });
 
+test("a tap beside the invite dialog keeps the typed address", async ({ page }) => {
+  const company = await createCompany();
+  await openTeam(page, company.owner, company);
+  await page.getByRole("button", { name: "Invite", exact: true }).click();
+  const email = createEmail();
+  await page.getByRole("textbox", { name: "Email" }).fill(email);
+
+  await page.mouse.click(5, 5);
+  await page.getByRole("button", { name: "Send invite" }).click();
+
+  await expect(page.getByText(email)).toBeVisible();
+});
+
 test("inviting a member says 'Already a member'", async ({ page }) => {
   const company = await createCompany();
   await openTeam(page, company.owner, company);

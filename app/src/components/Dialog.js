@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from "react-native";
+import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { colors, radii, scaleSize, shadows, spacing } from "../theme/index.js";
@@ -8,11 +8,11 @@ import { Button, IconButton } from "./Button.js";
 import { IconTile } from "./Icon.js";
 import { Overlay } from "./Overlay.js";
 
-function DialogCard({ isVisible, title, onClose, maxWidth, children }) {
+function DialogCard({ title, maxWidth, children, ...overlayProps }) {
   const insets = useSafeAreaInsets();
   const marginVertical = Math.max(insets.top, insets.bottom, spacing.lg);
   return (
-    <Overlay isVisible={isVisible} label={title} onClose={onClose} style={styles.overlay}>
+    <Overlay label={title} style={styles.overlay} {...overlayProps}>
       <View style={[styles.card, { maxWidth: scaleSize(maxWidth), marginVertical }]}>
         <ScrollView bounces={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           {children}
@@ -58,7 +58,10 @@ export function ConfirmDialog({
   );
 }
 
-/** A short form: `children` are its fields, and `error` is a failure that belongs to no field. */
+/**
+ * A short form: `children` are its fields, and `error` is a failure that belongs to no field.
+ * Touching the scrim only hides the keyboard, so that no typed text is lost.
+ */
 export function FormDialog({
   isVisible = true,
   icon,
@@ -72,7 +75,7 @@ export function FormDialog({
   children,
 }) {
   return (
-    <DialogCard isVisible={isVisible} title={title} onClose={onClose} maxWidth={400}>
+    <DialogCard isVisible={isVisible} title={title} onClose={onClose} onScrimPress={Keyboard.dismiss} maxWidth={400}>
       <View style={styles.formHeader}>
         <IconTile name={icon} tone={tone} size={40} />
         <AppText role="heading" variant="title" numberOfLines={2} style={styles.formTitle}>

@@ -3,12 +3,12 @@ import { KeyboardAvoidingView, Pressable, StyleSheet } from "react-native";
 import { colors } from "../theme/index.js";
 import { AppModal } from "./AppModal.js";
 
-/** A modal layer over a scrim. Touching the scrim or the Android back button calls `onClose`. */
-export function Overlay({ isVisible, label, onClose, style, children }) {
+/** A modal layer over a scrim. The Android back button calls `onClose`, as the scrim does by default. */
+export function Overlay({ isVisible, label, onClose, onScrimPress = onClose, style, children }) {
   return (
     <AppModal isTransparent isVisible={isVisible} label={label} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, style]}>
-        <Pressable accessible={false} focusable={false} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable accessible={false} focusable={false} onPress={onScrimPress} style={StyleSheet.absoluteFill} />
         {children}
       </KeyboardAvoidingView>
     </AppModal>
