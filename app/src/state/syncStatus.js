@@ -11,19 +11,29 @@ import { useOpenWorkspace } from "./workspace.js";
 export function useSyncStatus() {
   const { engine, partition, lostEdits } = useUserSession();
   const workspaceId = useOpenWorkspace()?.id;
-  const { unsentRows } = useWorkspaceView();
-  const refusedCount = unsentRows.filter(({ entry }) => entry.error).length;
   return {
     isOffline: useIsOffline(),
     isSyncing: useStore(engine.queueState, (state) => state.activeId !== null),
-    queuedCount: unsentRows.length - refusedCount,
-    refusedCount,
+    ...useUnsentCounts(workspaceId),
     storageError: useStore(partition.state, (state) => state.storageError),
     lostEdits: useStore(
       lostEdits.state,
       useShallow((state) => Object.values(state).filter((lostEdit) => lostEdit.workspaceId === workspaceId)),
     ),
   };
+}
+
+/** Returns `{queuedCount, refusedCount}` for any of the user's workspaces, open or not. */
+export function useUnsentCounts(workspaceId) {
+  const { records } = useUserSession();
+  return useStore(
+    records.state,
+    useShallow(() => {
+      const entries = records.listUnsentEntries().filter((entry) => entry.workspaceId === workspaceId);
+      const refusedCount = entries.filter((entry) => entry.error).length;
+      return { queuedCount: entries.length - refusedCount, refusedCount };
+    }),
+  );
 }
 
 function createQueueItem({ id, entry, record }, activeId) {

@@ -6,7 +6,8 @@ import { Banner, BannerActions } from "../../components/Banner.js";
 import { InspectionDraftNotice } from "../../components/inspections/InspectionDraftNotice.js";
 import { describeMeasurement, truncateText } from "../../components/measurements/measurementTexts.js";
 import { useDrafts } from "../../state/drafts.js";
-import { useSyncActions, useSyncStatus } from "../../state/syncStatus.js";
+import { useSession } from "../../state/session.js";
+import { useSyncActions, useSyncStatus, useUnsentCounts } from "../../state/syncStatus.js";
 import { useUnits, useWorkspace } from "../../state/workspace.js";
 import { showErrorToast } from "../../utils/toasts.js";
 
@@ -15,6 +16,20 @@ function QueueBanner({ isOffline, queuedCount, onPress }) {
   if (isOffline) return <Banner icon="cloud-offline-outline" title={`Offline · ${queuedText}`} onPress={onPress} />;
   if (queuedCount === 0) return null;
   return <Banner tone="primary" icon="cloud-upload-outline" title={`Sending · ${queuedText}`} onPress={onPress} />;
+}
+
+function OtherWorkspaceNotice({ workspace }) {
+  const navigation = useNavigation();
+  const { refusedCount } = useUnsentCounts(workspace.id);
+  if (refusedCount === 0) return null;
+  return (
+    <Banner
+      tone="danger"
+      title={`${formatCount(refusedCount, "item")} not sent in ${workspace.name}`}
+      message="Open that workspace to see why."
+      onPress={() => navigation.navigate("WorkspacePicker")}
+    />
+  );
 }
 
 function LostEditNotice({ lostEdit: { id, measurementId, title, code } }) {
@@ -64,6 +79,7 @@ export function HomeNotices() {
   const navigation = useNavigation();
   const { workspace, canCreate } = useWorkspace();
   const { isOffline, queuedCount, refusedCount, storageError, lostEdits } = useSyncStatus();
+  const otherWorkspaces = useSession().workspaces.filter(({ id }) => id !== workspace.id);
   const drafts = useDrafts("measurement");
   const openQueue = () => navigation.navigate("SyncQueue");
   return (
@@ -79,6 +95,9 @@ export function HomeNotices() {
       {refusedCount > 0 && (
         <Banner tone="danger" title={`${formatCount(refusedCount, "item")} not sent`} onPress={openQueue} />
       )}
+      {otherWorkspaces.map((otherWorkspace) => (
+        <OtherWorkspaceNotice key={otherWorkspace.id} workspace={otherWorkspace} />
+      ))}
       <QueueBanner isOffline={isOffline} queuedCount={queuedCount} onPress={openQueue} />
       {lostEdits.map((lostEdit) => (
         <LostEditNotice key={lostEdit.id} lostEdit={lostEdit} />

@@ -77,7 +77,7 @@ export function SyncQueueScreen() {
             icon="cloud-done-outline"
             tone="success"
             title="Nothing left to send"
-            message="Everything that you saved on this device has reached the server."
+            message="Everything that you saved in this workspace has reached the server."
           />
         }
       />

@@ -1,4 +1,5 @@
 import { describeError } from "@cubemark/common/api/errorMessages";
+import { formatCount } from "@cubemark/common/numbers";
 import { useQuery } from "@tanstack/react-query";
 import { RefreshControl } from "react-native";
 
@@ -16,6 +17,7 @@ import { SkeletonRows } from "../../components/StateView.js";
 import { usePullToRefresh } from "../../components/usePullToRefresh.js";
 import { useApi } from "../../state/services.js";
 import { useSession, useSessionActions } from "../../state/session.js";
+import { useUnsentCounts } from "../../state/syncStatus.js";
 import { showErrorToast } from "../../utils/toasts.js";
 import { ReceivedInvites } from "./ReceivedInvites.js";
 import { RECEIVED_INVITES_KEY } from "./useAcceptInvite.js";
@@ -27,7 +29,9 @@ const TYPE_APPEARANCES = {
 
 function WorkspaceRow({ workspace, isOpen, onPress }) {
   const { icon, tone, description } = TYPE_APPEARANCES[workspace.type];
-  const subtitle = workspace.isRemoved ? "You have unsent records here" : description;
+  const { queuedCount, refusedCount } = useUnsentCounts(workspace.id);
+  const unsentCount = queuedCount + refusedCount;
+  const subtitle = unsentCount > 0 ? `${formatCount(unsentCount, "unsent item")} here` : description;
   return (
     <ListRow
       leading={<IconTile name={icon} tone={tone} />}

@@ -1,7 +1,9 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { buildMeasurement } from "../../../../testing/fixtures.js";
+import { buildMeasurement, buildWorkspace, createTestId } from "../../../../testing/fixtures.js";
 import { renderScreen } from "../../../../testing/renderApp.js";
+import { MANUAL_BOX } from "../../../../testing/simulatedPhone.js";
+import { createErrorResponse } from "../../../../testing/stubRecords.js";
 import { HomeScreen } from "../HomeScreen.js";
 
 function queryButton(name) {
@@ -62,4 +64,23 @@ test("an unsaved edit resumes on its record", async () => {
   fireEvent.press(queryButton(/Resume unsaved changes/));
 
   expect(navigation.getCurrentRoute()).toMatchObject({ name: "Review", params: { measurementId: editedRecord.id } });
+});
+
+test("names another workspace in which a record was refused", async () => {
+  const workspaces = [buildWorkspace(), buildWorkspace({ id: createTestId(), name: "Harbour Freight" })];
+  const routes = { "POST /measurements": () => Promise.reject(createErrorResponse(403, "forbidden")) };
+  const prepare = ({ actions }) => actions.createMeasurement(workspaces[1].id, MANUAL_BOX);
+
+  await renderScreen(HomeScreen, { workspaces, routes, prepare });
+
+  expect(screen.getByText("1 item not sent in Harbour Freight")).toBeOnTheScreen();
+});
+
+test("says that a 3D snapshot was left out", async () => {
+  const fields = { ...MANUAL_BOX, reference: "PO-1", modelPath: "users/missing.ply" };
+  const prepare = ({ actions, workspaceId }) => actions.createMeasurement(workspaceId, fields);
+
+  await renderScreen(HomeScreen, { prepare });
+
+  expect(screen.getByText("The 3D snapshot of PO-1 wasn't kept")).toBeOnTheScreen();
 });

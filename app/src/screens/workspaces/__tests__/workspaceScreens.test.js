@@ -1,6 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { renderScreen } from "../../../../testing/renderApp.js";
+import { MANUAL_BOX } from "../../../../testing/simulatedPhone.js";
 import { CreateWorkspaceScreen } from "../CreateWorkspaceScreen.js";
 import { WorkspacePickerScreen } from "../WorkspacePickerScreen.js";
 
@@ -14,4 +15,10 @@ test("leaving a half-filled new workspace asks first", async () => {
   fireEvent.changeText(screen.getByLabelText("Company name"), "Harbor Lines");
   fireEvent.press(screen.getByRole("button", { name: "Back" }));
   expect(await screen.findByText("Discard this workspace?")).toBeOnTheScreen();
+});
+
+test("the picker counts the unsent records of a workspace that is not open", async () => {
+  const prepare = ({ actions, workspaceId }) => actions.createMeasurement(workspaceId, MANUAL_BOX);
+  await renderScreen(WorkspacePickerScreen, { isOffline: true, isWorkspaceOpen: false, prepare });
+  expect(screen.getByText("1 unsent item here")).toBeOnTheScreen();
 });
