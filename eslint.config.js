@@ -25,6 +25,12 @@ const IMPORT_ZONES = [
   ),
 ];
 
+const PROPERTIES_MISSING_IN_HERMES = [
+  { property: "toSorted" },
+  { property: "groupBy" },
+  { object: "Array", property: "fromAsync" },
+].map((entry) => ({ ...entry, message: "Browsers and Node have it, but Hermes on the phones does not." }));
+
 export default defineConfig([
   globalIgnores(["**/dist", "**/.expo", "app/ios", "app/android", "server", "test-results", "**/*.d.ts"]),
   expoConfig,
@@ -49,6 +55,11 @@ export default defineConfig([
         },
       ],
     },
+  },
+  {
+    files: ["{app,common}/**"],
+    ignores: TEST_FILES,
+    rules: { "no-restricted-properties": ["error", ...PROPERTIES_MISSING_IN_HERMES] },
   },
   {
     files: ["app/src/dimensioning/**"],
