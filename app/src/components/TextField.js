@@ -7,7 +7,18 @@ import { AppText } from "./AppText.js";
 import { FieldFrame } from "./FieldFrame.js";
 
 /** A labelled `TextInput`. `suffix` is a unit; `accessory` is a node such as a `FieldButton`. */
-export function TextField({ label, layout, error, hint, suffix, accessory, onBlur, style, ...inputProps }) {
+export function TextField({
+  label,
+  layout,
+  error,
+  hint,
+  suffix,
+  accessory,
+  onBlur,
+  selectTextOnFocus,
+  style,
+  ...inputProps
+}) {
   const [isFocused, setIsFocused] = useState(false);
 
   function handleBlur() {
@@ -22,6 +33,8 @@ export function TextField({ label, layout, error, hint, suffix, accessory, onBlu
         maxFontSizeMultiplier={2}
         placeholderTextColor={colors.placeholderText}
         cursorColor={tones.primary.solid}
+        // Android selects everything again when a focused input is laid out, and the next key would replace it.
+        selectTextOnFocus={selectTextOnFocus && !isFocused}
         onFocus={() => setIsFocused(true)}
         onBlur={handleBlur}
         style={[

@@ -71,7 +71,8 @@ function DimensionInput({ form, dimensionKey, unit, isLarge, ...inputProps }) {
         ref={ref}
         aria-label={`${DIMENSION_LABELS[dimensionKey]} (${unit})`}
         inputMode="decimal"
-        selectTextOnFocus
+        // Off while typing, for the reason given in `TextField`.
+        selectTextOnFocus={!isFocused}
         placeholder="0"
         placeholderTextColor={tones.neutral.bright}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
