@@ -1,6 +1,7 @@
 // Renders screens inside the real providers and data layer, with in-memory adapters and a stub API.
 import { createNavigationContainerRef, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { timeoutManager } from "@tanstack/react-query";
 import { act, fireEvent, render, renderHook, screen } from "@testing-library/react-native";
 import { useEffect } from "react";
 import { Text } from "react-native";
@@ -16,6 +17,14 @@ import { installStubServer } from "./stubServer.js";
 
 // The library's mock reports zero insets at once, where the real provider waits for a native layout event.
 jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
+
+// An unused query is kept for five minutes, and its timer would keep Jest from exiting for that long.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+});
 
 const API_URL = "http://api.test";
 const Stack = createNativeStackNavigator();
