@@ -34,6 +34,8 @@ const MESSAGES_BY_CODE = {
   storage_unreadable: "Some data saved on this device can't be read. It has been left untouched.",
   storage_version: "The data on this device was saved by a newer Cubemark. Update the app to open it.",
   export_too_large: "That's too many records for a phone. Narrow the filters, or export from the web panel.",
+  xlsx_row_limit: "An Excel workbook takes at most 100,000 rows. Narrow the filters, or export as CSV.",
+  date_range_too_long: "That period is too long. Choose at most 366 days.",
   empty_export: "There is nothing to export.",
 };
 
