@@ -1,10 +1,9 @@
 import { addMember, createCompany, createEmail } from "../support/accounts.js";
-import { disconnectApi, openApp, signInToApp, submitSignIn } from "../support/app.js";
+import { disconnectApi, holdRequests, openApp, signInToApp, submitSignIn } from "../support/app.js";
 import { test } from "../support/fixtures.js";
 import { pressButton } from "../support/locators.js";
 import { waitForMail } from "../support/mail.js";
-
-const LONG_NAME = "Internationale Spedition und Lagerhaltung Nordrhein-Westfalen GmbH & Co. KG";
+import { LONG_NAME } from "./sampleData.js";
 
 test("sign-in screens", async ({ page, saveScreenshot }) => {
   const email = createEmail();
@@ -65,7 +64,10 @@ test("team screens", async ({ page, saveScreenshot }) => {
   await owner.api.updateBranch(branches[2].id, { archived: true });
 
   await signInToApp(page, owner, { workspace });
+  const releaseInvites = await holdRequests(page, "**/invites?*");
   await pressButton(page, "Team");
+  await saveScreenshot("team-loading");
+  releaseInvites();
   await page.getByText("Pending invites").waitFor();
   await saveScreenshot("team");
   await pressButton(page, "Invite");

@@ -1,5 +1,12 @@
 import { addMember, createCompany, createMeasurement } from "../support/accounts.js";
-import { disconnectApi, getVisibleText, reconnectApi, setPreviewOptions, signInToApp } from "../support/app.js";
+import {
+  disconnectApi,
+  getVisibleText,
+  holdRequests,
+  reconnectApi,
+  setPreviewOptions,
+  signInToApp,
+} from "../support/app.js";
 import { test } from "../support/fixtures.js";
 import {
   chooseGalleryFiles,
@@ -150,6 +157,27 @@ test("inspection list loading and failing", async ({ page, saveScreenshot }) => 
   }
   await getVisibleText(page, "Couldn't load").waitFor();
   await saveScreenshot("inspection-list-error");
+});
+
+test("inspection detail loading and failing", async ({ page, saveScreenshot }) => {
+  const { owner, workspace } = await createCompany();
+  const original = await createInspection(owner, workspace, { shipmentRef: "SHP-20377" });
+  await createInspection(owner, workspace, { shipmentRef: "SHP-20377", correctsInspectionId: original.id });
+  // The original is left out of every list, as a report that is older than the phone's cache would be.
+  await page.route("**/inspections?*", async (route) => {
+    const response = await route.fetch();
+    const body = await response.json();
+    await route.fulfill({ response, json: { ...body, items: body.items.filter(({ id }) => id !== original.id) } });
+  });
+  await signInToApp(page, owner, { workspace });
+  await openInspection(page, "SHP-20377");
+  await disconnectApi(page);
+  const releaseReport = await holdRequests(page, `**/inspections/${original.id}`);
+  await pressButton(page, /^Corrects DR-/);
+  await saveScreenshot("inspection-detail-loading");
+  releaseReport();
+  await getVisibleText(page, "Couldn't load the report").waitFor();
+  await saveScreenshot("inspection-detail-error");
 });
 
 test("inspection for a viewer, imperial, with long text and no connection", async ({ page, saveScreenshot }) => {

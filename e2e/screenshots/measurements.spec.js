@@ -1,5 +1,3 @@
-import { readFileSync } from "node:fs";
-
 import { addMember, createAccount, createCompany, createMeasurement } from "../support/accounts.js";
 import { disconnectApi, getVisibleText, reconnectApi, setPreviewOptions, signInToApp } from "../support/app.js";
 import { test } from "../support/fixtures.js";
@@ -16,15 +14,13 @@ import {
   scanBarcode,
   signInWithoutSensor,
 } from "../support/measurementScreens.js";
+import { getSeededLogin, LONG_NAME } from "./sampleData.js";
 
-const TEST_LOGINS = JSON.parse(readFileSync(new URL("../../dev/testLogins.json", import.meta.url), "utf8"));
-const LONG_NAME = "Internationale Spedition und Lagerhaltung Nordrhein-Westfalen GmbH & Co. KG";
 const LONG_REFERENCE = "PO-2027-000048213/Rotterdam-Maasvlakte-Terminal-2/Consolidation-lane-14";
 const LONG_NOTES = "Shrink wrap torn on two sides. Rewrapped before measuring, as agreed with the driver. ".repeat(3);
 
 function signInToSeededCompany(page, role) {
-  const { email } = TEST_LOGINS.logins.find((login) => login.role === role);
-  return signInWithoutSensor(page, { email, password: TEST_LOGINS.password }, { name: "Northgate Freight" });
+  return signInWithoutSensor(page, getSeededLogin(role), { name: "Northgate Freight" });
 }
 
 async function scrollToEnd(page) {

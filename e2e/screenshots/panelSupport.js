@@ -1,9 +1,7 @@
-import { readFileSync } from "node:fs";
-
 import { createApi } from "../support/accounts.js";
 import { expect, test as baseTest } from "../support/fixtures.js";
+import { getSeededLogin } from "./sampleData.js";
 
-const TEST_LOGINS = JSON.parse(readFileSync(new URL("../../dev/testLogins.json", import.meta.url), "utf8"));
 const VIEWPORTS = [
   { width: 768, height: 1024 },
   { width: 1920, height: 1080 },
@@ -17,8 +15,7 @@ async function waitForContent(page) {
 
 /** Resolves to the seeded company as `{workspace, owner}`, where `owner` is the test login with `role`. */
 export async function logInToSeededCompany(role = "owner") {
-  const { email } = TEST_LOGINS.logins.find((login) => login.role === role);
-  const { token } = await createApi().logIn({ email, password: TEST_LOGINS.password });
+  const { token } = await createApi().logIn(getSeededLogin(role));
   const api = createApi(token);
   const { items: workspaces } = await api.listWorkspaces();
   return { workspace: workspaces.find(({ type }) => type === "company"), owner: { token, api } };

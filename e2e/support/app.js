@@ -53,6 +53,14 @@ export async function reconnectApi(page) {
   await page.evaluate(() => globalThis.dispatchEvent(new Event("online")));
 }
 
+/** Delays the requests that match `urlPattern` until the function that this resolves to is called. */
+export async function holdRequests(page, urlPattern) {
+  let releaseRequests;
+  const release = new Promise((resolve) => (releaseRequests = resolve));
+  await page.route(urlPattern, (route) => release.then(() => route.fallback()));
+  return releaseRequests;
+}
+
 /** Finds `text` on the screen in front; screens lower in the stack stay in the page, hidden. */
 export function getVisibleText(page, text, options) {
   return page.getByText(text, options).filter({ visible: true });
