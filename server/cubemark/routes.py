@@ -30,6 +30,8 @@ PUBLIC_ROUTERS: list[APIRouter] = [
     live.router,
 ]
 PROTECTED_ROUTERS: list[APIRouter] = [
+    # Routes are matched in order, and these get most of the requests.
+    measurements.router,
     auth.router,
     accounts.router,
     workspaces.router,
@@ -38,7 +40,6 @@ PROTECTED_ROUTERS: list[APIRouter] = [
     invites.router,
     media.router,
     inspections.router,
-    measurements.router,
     changes.router,
     exports.router,
     activity.router,

@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session
 
-from cubemark.errors import ConflictError
+from cubemark.errors import ConflictError, DomainError
 from cubemark.limits import MIN_RELIABLE_SIDE_CM
 from cubemark.measurements.access import MeasurementPurgedError, find_measurement, find_workspace_id
 from cubemark.measurements.client_time import clamp_to_now
@@ -15,7 +15,7 @@ from cubemark.measurements.group_commit import GroupCommitter
 from cubemark.measurements.insertion import PendingMeasurement, commit_measurements
 from cubemark.measurements.responses import build_measurement_responses
 from cubemark.measurements.schemas import EditableValues, MeasurementCreate, MeasurementResponse
-from cubemark.media.photos import build_photo_response, build_photo_rows, require_files
+from cubemark.media.photos import build_photo_rows
 from cubemark.models.accounts import User
 from cubemark.models.measurements import (
     Measurement,
@@ -27,37 +27,28 @@ from cubemark.models.measurements import (
 )
 from cubemark.models.media import PhotoParentType
 from cubemark.models.workspaces import Membership, Role
-from cubemark.workspaces.access import require_membership, require_role, resolve_branch, resolve_dim_divisor
+from cubemark.workspaces.access import choose_branch_id, require_membership, require_role, resolve_dim_divisor
 
 EDITABLE_FIELDS = set(EditableValues.model_fields)
 CREATION_VERSION_SEQUENCE = 0
-GROUP_COMMITTER: GroupCommitter[PendingMeasurement] = GroupCommitter()
+GROUP_COMMITTER: GroupCommitter[PendingMeasurement, MeasurementResponse] = GroupCommitter()
 
 
 def create_measurement(session: Session, user: User, request: MeasurementCreate) -> tuple[MeasurementResponse, bool]:
     """Commit the measurement. Return the stored record and whether this call created it."""
     membership = require_membership(session, user, request.workspace_id)
-    stored = find_replayed_measurement(session, request)
-    # A user who became a viewer after the first attempt must still learn that it succeeded.
-    if stored is None or stored.created_by != user.id:
-        require_role(membership, Role.MEMBER)
-    if stored:
-        return build_measurement_responses(session, [stored])[0], False
-
-    files = require_files(session, request.workspace_id, request.photos, request.model_file_key)
-    photos = [build_photo_response(photo, files[photo.file_key]) for photo in request.photos]
-    pending = prepare_measurement(session, membership, request)
     try:
-        GROUP_COMMITTER.submit(request.workspace_id, pending, partial(commit_measurements, session))
-    except IntegrityError:
-        # A retry overlapped its first attempt, which has committed by now.
+        require_role(membership, Role.MEMBER)
+        pending = prepare_measurement(session, membership, request)
+        return GROUP_COMMITTER.submit(request.workspace_id, pending, partial(commit_measurements, session)), True
+    except (IntegrityError, DomainError):
+        # A replay violates the unique id, unless something else has changed since, such as its author's role.
         stored = find_replayed_measurement(session, request)
         if stored is None:
             raise
+        if stored.created_by != user.id:
+            require_role(membership, Role.MEMBER)
         return build_measurement_responses(session, [stored])[0], False
-    response = MeasurementResponse.model_validate(pending.measurement)
-    response.photos = photos
-    return response, True
 
 
 def find_replayed_measurement(session: Session, request: MeasurementCreate) -> Measurement | None:
@@ -73,12 +64,11 @@ def find_replayed_measurement(session: Session, request: MeasurementCreate) -> M
 
 
 def prepare_measurement(session: Session, actor: Membership, request: MeasurementCreate) -> PendingMeasurement:
-    """Check the request's divisor and branch and build its rows, which needs no lock."""
+    """Check the request's divisor and build its rows, which needs no lock."""
     workspace_id = actor.workspace_id
     dim_divisor = resolve_dim_divisor(session, actor.workspace, request.dim_divisor)
     measurement = build_measurement(request, actor.user_id, dim_divisor)
-    measurement.branch = resolve_branch(session, actor, request)
-    measurement.branch_id = measurement.branch.id if measurement.branch else None
+    measurement.branch_id = choose_branch_id(actor, request)
     measurement.creator = actor.user
     version = MeasurementVersion(
         measurement_id=measurement.id,
@@ -92,7 +82,7 @@ def prepare_measurement(session: Session, actor: Membership, request: Measuremen
         after=request.model_dump(mode="json", by_alias=True, include=EDITABLE_FIELDS, exclude_defaults=True),
     )
     photo_rows = build_photo_rows(workspace_id, PhotoParentType.MEASUREMENT, measurement.id, request.photos)
-    return PendingMeasurement(actor, measurement, [version, build_search_row(measurement), *photo_rows])
+    return PendingMeasurement(actor, measurement, request.photos, [version, build_search_row(measurement), *photo_rows])
 
 
 def build_measurement(request: MeasurementCreate, creator_id: UUID, dim_divisor: int) -> Measurement:

@@ -2,24 +2,36 @@
 
 from dataclasses import dataclass
 from decimal import Decimal
+from uuid import UUID
 
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
+from cubemark.measurements.access import MeasurementPurgedError
 from cubemark.measurements.events import get_feed_values, record_measurement_event
+from cubemark.measurements.schemas import MeasurementResponse
 from cubemark.measurements.totals import add_to_totals
+from cubemark.media.photos import build_photo_response, require_files
+from cubemark.media.schemas import PhotoInput
 from cubemark.models.activity import ActivityAction
 from cubemark.models.base import Base
-from cubemark.models.measurements import Measurement
-from cubemark.models.workspaces import Membership
+from cubemark.models.measurements import Measurement, MeasurementTombstone
+from cubemark.models.media import MediaFile
+from cubemark.models.workspaces import Branch, Membership
+from cubemark.workspaces.access import require_branch
 from cubemark.workspaces.sequence import advance_sequence
+
+TOMBSTONE_QUERY = select(MeasurementTombstone.id).where(MeasurementTombstone.id.in_(bindparam("ids")))
+BRANCHES_QUERY = select(Branch).where(Branch.id.in_(bindparam("ids")), Branch.workspace_id == bindparam("workspace_id"))
 
 
 @dataclass(frozen=True)
 class PendingMeasurement:
-    """Validated rows that belong to no session yet, so that any thread can write them."""
+    """Rows that belong to no session yet, so that any thread can write them."""
 
     actor: Membership
     measurement: Measurement
+    photos: list[PhotoInput]
     dependent_rows: list[Base]
 
     @property
@@ -27,16 +39,43 @@ class PendingMeasurement:
         return 2 if self.measurement.edited_after_capture else 1
 
 
-def commit_measurements(session: Session, batch: list[PendingMeasurement]) -> None:
+def commit_measurements(session: Session, batch: list[PendingMeasurement]) -> list[MeasurementResponse]:
+    """Check the batch's references with one query for each table, and commit all of it or nothing."""
+    workspace_id = batch[0].measurement.workspace_id
+    measurements = [pending.measurement for pending in batch]
     try:
+        if session.scalar(TOMBSTONE_QUERY, {"ids": [measurement.id for measurement in measurements]}):
+            raise MeasurementPurgedError
+        set_branches(session, workspace_id, measurements)
+        photos = [photo for pending in batch for photo in pending.photos]
+        model_file_keys = [measurement.model_file_key for measurement in measurements if measurement.model_file_key]
+        files = require_files(session, workspace_id, photos, model_file_keys)
         insert_measurements(session, batch)
         session.commit()
     except Exception:
         session.rollback()
         raise
+    responses = [build_response(pending, files) for pending in batch]
     for pending in batch:
-        # The thread that prepared the measurement reads it next, and must not touch this session.
-        session.expunge(pending.measurement)
+        # This session may write a replay of the same rows next, which must reach the database's unique index.
+        for row in (pending.measurement, *pending.dependent_rows):
+            session.expunge(row)
+    return responses
+
+
+def set_branches(session: Session, workspace_id: UUID, measurements: list[Measurement]) -> None:
+    branch_ids = [measurement.branch_id for measurement in measurements if measurement.branch_id]
+    parameters = {"ids": branch_ids, "workspace_id": workspace_id}
+    branches = {branch.id: branch for branch in session.scalars(BRANCHES_QUERY, parameters)} if branch_ids else {}
+    for measurement in measurements:
+        if branch_id := measurement.branch_id:
+            measurement.branch = branches.get(branch_id) or require_branch(session, workspace_id, branch_id)
+
+
+def build_response(pending: PendingMeasurement, files: dict[UUID, MediaFile]) -> MeasurementResponse:
+    response = MeasurementResponse.model_validate(pending.measurement)
+    response.photos = [build_photo_response(photo, files[photo.file_key]) for photo in pending.photos]
+    return response
 
 
 def insert_measurements(session: Session, batch: list[PendingMeasurement]) -> None:

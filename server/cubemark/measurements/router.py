@@ -30,15 +30,14 @@ router = APIRouter(prefix="/measurements", tags=["measurements"])
 @router.post(
     "",
     status_code=status.HTTP_201_CREATED,
+    response_model=MeasurementResponse,
     responses={status.HTTP_200_OK: {"model": MeasurementResponse, "description": "A replay: the stored record."}},
 )
-def create_measurement(
-    body: MeasurementCreate, session: DatabaseSession, user: CurrentUser, response: Response
-) -> MeasurementResponse:
+def create_measurement(body: MeasurementCreate, session: DatabaseSession, user: CurrentUser) -> Response:
     measurement, is_new = creation.create_measurement(session, user, body)
-    if not is_new:
-        response.status_code = status.HTTP_200_OK
-    return measurement
+    # Returning the model would cost another thread switch, to validate it again.
+    status_code = status.HTTP_201_CREATED if is_new else status.HTTP_200_OK
+    return Response(measurement.model_dump_json(by_alias=True), status_code, media_type="application/json")
 
 
 @router.get("")

@@ -22,15 +22,14 @@ FILES_QUERY = select(MediaFile).where(
 
 
 def require_files(
-    session: Session, workspace_id: UUID, photos: Sequence[PhotoInput], model_file_key: UUID | None = None
+    session: Session, workspace_id: UUID, photos: Sequence[PhotoInput], model_file_keys: Collection[UUID] = ()
 ) -> dict[UUID, MediaFile]:
     """Return the files by key, after checking that the workspace owns them and that each has the type for its use.
 
     If the cleanup job removes one afterwards, the foreign key fails the request, and its retry is refused here.
     """
     uses = [("photos", photo.file_key, IMAGE_CONTENT_TYPES) for photo in photos]
-    if model_file_key:
-        uses.append(("modelFileKey", model_file_key, MODEL_CONTENT_TYPES))
+    uses += [("modelFileKey", file_key, MODEL_CONTENT_TYPES) for file_key in model_file_keys]
     if not uses:
         return {}
     parameters = {"file_keys": [file_key for _, file_key, _ in uses], "workspace_id": workspace_id}

@@ -91,9 +91,13 @@ def require_branch(session: Session, workspace_id: UUID, branch_id: UUID) -> Bra
     return branch
 
 
-def resolve_branch(session: Session, author: Membership, request: BranchChoice) -> Branch | None:
+def choose_branch_id(author: Membership, request: BranchChoice) -> UUID | None:
     """Return the branch of a new record. An absent `branchId` is the author's default branch, and null is none."""
-    branch_id = request.branch_id if "branch_id" in request.model_fields_set else author.branch_id
+    return request.branch_id if "branch_id" in request.model_fields_set else author.branch_id
+
+
+def resolve_branch(session: Session, author: Membership, request: BranchChoice) -> Branch | None:
+    branch_id = choose_branch_id(author, request)
     return require_branch(session, author.workspace_id, branch_id) if branch_id else None
 
 

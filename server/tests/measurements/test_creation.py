@@ -57,9 +57,9 @@ def test_replay_has_no_second_effect(team):
 
 
 def test_overlapping_attempts_create_one_record(team):
-    measurement_id = str(uuid4())
+    fields = {"id": str(uuid4()), "capturedAt": format_time(0)}
 
-    responses = run_concurrently(*[lambda: post_measurement(team.owner, team.workspace_id, id=measurement_id)] * 6)
+    responses = run_concurrently(*[lambda: post_measurement(team.owner, team.workspace_id, **fields)] * 6)
 
     assert sorted(response.status_code for response in responses) == [200] * 5 + [201]
     assert read_json(query_workspace(team, "/measurements/summary"))["count"] == 1
@@ -199,3 +199,14 @@ def test_absent_branch_is_the_default_branch_and_null_is_none(team):
 
     assert list_measurement_ids(team, branchId=team.branch_id) == [defaulted["id"]]
     assert list_measurement_ids(team, branchId="none") == [unassigned["id"]]
+
+
+def test_refused_creates_do_not_affect_concurrent_ones(team):
+    branch_ids = [team.branch_id, str(uuid4())] * 4
+
+    responses = run_concurrently(
+        *(partial(post_measurement, team.owner, team.workspace_id, branchId=branch_id) for branch_id in branch_ids)
+    )
+
+    assert [response.status_code for response in responses] == [201, 422] * 4
+    assert read_json(query_workspace(team, "/measurements/summary"))["count"] == 4

@@ -18,6 +18,7 @@ def test_item_that_violates_a_constraint_does_not_fail_its_batch():
         if "duplicate" in items:
             raise violation
         committed_items.extend(items)
+        return items
 
     errors = run_batch(["first", "duplicate", "last"], commit_items)
 
