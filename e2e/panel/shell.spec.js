@@ -161,3 +161,14 @@ test("the first page loads at most 250 KB of gzipped JavaScript", async ({ page 
   console.log(`Branches page: ${byteCount} bytes of gzipped JavaScript in ${scriptBodies.length} files`);
   expect(byteCount).toBeLessThanOrEqual(FIRST_PAGE_BUDGET_BYTES);
 });
+
+test("a menu opens under its button, aligned to its right edge", async ({ page }) => {
+  await openPanel(page, await createCompany(), "branches");
+  const trigger = page.getByRole("button", { name: /^Period/ });
+  await trigger.click();
+
+  const triggerBox = await trigger.boundingBox();
+  const menuBox = await page.locator(":popover-open").boundingBox();
+  expect(menuBox.x + menuBox.width).toBeCloseTo(triggerBox.x + triggerBox.width, -1);
+  expect(menuBox.y).toBeCloseTo(triggerBox.y + triggerBox.height + 6, -1);
+});

@@ -1,9 +1,13 @@
-import { createContext, use, useId, useState } from "react";
+import { autoUpdate, computePosition, flip, offset, shift } from "@floating-ui/dom";
+import { createContext, use, useId, useLayoutEffect, useRef, useState } from "react";
 import { flushSync } from "react-dom";
 import { IoCheckmark } from "react-icons/io5";
 
 import { joinClassNames } from "./classNames.js";
 import styles from "./Popover.module.css";
+
+const GAP_PX = 6;
+const POSITION_MIDDLEWARE = [offset(GAP_PX), flip(), shift({ padding: GAP_PX })];
 
 const PopoverContext = createContext(null);
 
@@ -20,17 +24,36 @@ function moveFocusWithArrows(event) {
   buttons.at((buttons.indexOf(event.target) + step) % buttons.length).focus();
 }
 
+/** Keeps `popover` beside `trigger` until the returned function is called. Older browsers lack CSS anchors. */
+function anchorPopover(trigger, popover, placement) {
+  return autoUpdate(trigger, popover, async () => {
+    const { x, y } = await computePosition(trigger, popover, {
+      placement,
+      strategy: "fixed",
+      middleware: POSITION_MIDDLEWARE,
+    });
+    Object.assign(popover.style, { left: `${x}px`, top: `${y}px` });
+  });
+}
+
 /**
  * A native popover anchored to the button that `renderTrigger(triggerProps)` returns. The browser handles Escape,
  * outside clicks and focus order. `children` mount on opening, so a form in it starts from current values.
  */
-export function Popover({ renderTrigger, isStartAligned, className, children }) {
+export function Popover({ renderTrigger, placement = "bottom-end", className, children }) {
   const id = useId();
   const [isOpen, setIsOpen] = useState(false);
+  const triggerRef = useRef(null);
+  const popoverRef = useRef(null);
   const close = () => document.getElementById(id).hidePopover();
 
+  useLayoutEffect(
+    () => (isOpen ? anchorPopover(triggerRef.current, popoverRef.current, placement) : undefined),
+    [isOpen, placement],
+  );
+
   function handleBeforeToggle(event) {
-    // Rendering before the popover shows lets the browser position it by its real size.
+    // Rendering before the popover shows keeps an empty frame from flashing.
     if (event.target.id === id && event.newState === "open") flushSync(() => setIsOpen(true));
   }
 
@@ -42,11 +65,12 @@ export function Popover({ renderTrigger, isStartAligned, className, children }) 
 
   return (
     <>
-      {renderTrigger({ type: "button", popoverTarget: id })}
+      {renderTrigger({ ref: triggerRef, type: "button", popoverTarget: id })}
       <div
+        ref={popoverRef}
         id={id}
         popover="auto"
-        className={joinClassNames(styles.popover, isStartAligned && styles.startAligned, className)}
+        className={joinClassNames(styles.popover, className)}
         onBeforeToggle={handleBeforeToggle}
         onToggle={handleToggle}
         onKeyDown={moveFocusWithArrows}

@@ -1,7 +1,10 @@
 :where(.popover) {
+  inset: 0 auto auto 0;
+  width: max-content;
   min-width: 216px;
   max-width: 340px;
   max-height: 80vh;
+  margin: 0;
   padding: 6px;
   border: var(--border);
   border-radius: var(--radius-button);
@@ -11,24 +14,6 @@
   font-size: 14px;
   text-align: left;
   white-space: normal;
-}
-
-/* Without anchor positioning, the browser centres the popover in the window. */
-@supports (position-area: bottom) {
-  .popover {
-    position-anchor: auto;
-    position-area: bottom span-left;
-    position-try-fallbacks:
-      flip-block,
-      flip-inline,
-      flip-block flip-inline;
-    inset: auto;
-    margin: 6px 0;
-  }
-
-  .startAligned {
-    position-area: bottom span-right;
-  }
 }
 
 .item {

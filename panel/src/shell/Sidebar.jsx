@@ -51,7 +51,7 @@ function WorkspaceSwitcher({ workspace }) {
   const page = useMatch("/workspaces/:workspaceId/:page")?.params.page ?? "branches";
   return (
     <Popover
-      isStartAligned
+      placement="bottom-start"
       renderTrigger={(triggerProps) => (
         <button className={styles.switcher} aria-label={`Workspace: ${workspace.name}`} {...triggerProps}>
           <span className={styles.truncated}>{workspace.name}</span>
@@ -100,7 +100,7 @@ function AccountMenu({ role }) {
   return (
     <>
       <Popover
-        isStartAligned
+        placement="top-start"
         renderTrigger={(triggerProps) => (
           <button className={styles.account} aria-label={`Account: ${user.displayName}`} {...triggerProps}>
             <Avatar name={user.displayName} />
