@@ -95,6 +95,28 @@ test("an edit keeps a change that someone else made meanwhile", async ({ page })
   expect(await api.getMeasurement(measurement.id)).toMatchObject({ notes: "Checked", actualWeightKg: 15 });
 });
 
+test("the editor shows a change that someone else makes meanwhile", async ({ page }) => {
+  const { measurement, api } = await openEditor(page);
+  await api.updateMeasurement(measurement.id, { heightCm: 45 });
+
+  await expect(getDialog(page, "Edit measurement").getByRole("status")).toContainText("Height 30 cm → 45 cm");
+});
+
+test("the editor warns that saving restores a record that was deleted meanwhile", async ({ page }) => {
+  const { measurement, api } = await openEditor(page);
+  await api.deleteMeasurement(measurement.id);
+
+  await expect(getDialog(page, "Edit measurement").getByRole("status")).toContainText("Saving restores it.");
+});
+
+test("a barcode's type has its usual name", async ({ page }) => {
+  const company = await createCompany();
+  const [{ id }] = await createMeasurements(company, [{ barcode: "4006381333931", barcodeType: "ean13" }]);
+  await openPanel(page, company, `measurements?measurement=${id}`);
+
+  await expect(page.getByText("Barcode (EAN-13)")).toBeVisible();
+});
+
 test("a failed save shows why and keeps the typed text", async ({ page }) => {
   await openEditor(page);
   await getField(page, "Notes").fill("Checked");

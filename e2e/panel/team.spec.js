@@ -143,6 +143,23 @@ test("the divisor and the time zone are saved", async ({ page }) => {
   expect(workspaces).toContainEqual(expect.objectContaining({ dimDivisor: 6000, timeZone: "America/New_York" }));
 });
 
+test("saving the settings keeps a divisor that someone else changed meanwhile", async ({ page }) => {
+  const company = await createCompany();
+  const { owner, workspace } = company;
+  await openPanel(page, company, "team?tab=settings");
+  await selectOption(page, "Time zone", "America/New York");
+  await owner.api.updateWorkspace(workspace.id, { name: "Renamed", dimDivisor: 6000 });
+  // Switching a unit refetches the workspace.
+  await getButton(page, "lb").click();
+  await expect(getButton(page, "Workspace: Renamed")).toBeVisible();
+
+  await getButton(page, "Save settings").click();
+  await expect(page.getByText("Settings saved")).toBeVisible();
+
+  const { items: workspaces } = await owner.api.listWorkspaces();
+  expect(workspaces).toContainEqual(expect.objectContaining({ dimDivisor: 6000, timeZone: "America/New_York" }));
+});
+
 test("an in³/lb divisor is refused with its equivalent", async ({ page }) => {
   await openPanel(page, await createCompany(), "team?tab=settings");
   await page.getByRole("textbox", { name: "Divisor" }).fill("139");

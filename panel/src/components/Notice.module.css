@@ -10,3 +10,7 @@
   text-align: left;
   overflow-wrap: anywhere;
 }
+
+.notice > div {
+  min-width: 0;
+}

@@ -31,9 +31,9 @@ export function useWorkspaceMutation({ successMessage, onSuccess, ...options }) 
     );
   return useMutation({
     ...options,
-    onSuccess: () => {
+    onSuccess: (data) => {
       showToast(successMessage);
-      onSuccess?.();
+      onSuccess?.(data);
     },
     onSettled: (data, error) => (error?.isRetryable ? undefined : refreshQueries()),
   });

@@ -1,5 +1,4 @@
 import { listBranchOptions } from "@cubemark/common/branches";
-import { pickChangedFields } from "@cubemark/common/measurementForm";
 import { canManageMember } from "@cubemark/common/roles";
 import { useState } from "react";
 import { IoEllipsisHorizontal, IoCreateOutline, IoPersonRemoveOutline, IoSwapHorizontal } from "react-icons/io5";
@@ -21,7 +20,7 @@ function EditMemberDialog({ member, onClose }) {
   const { workspace, branches } = useWorkspace();
   const form = useSchemaForm(MEMBER_SCHEMA, { role: member.role, branchId: member.branchId ?? "" });
   const mutation = useWorkspaceMutation({
-    mutationFn: (values) => api.updateMember(workspace.id, member.userId, pickChangedFields(member, values)),
+    mutationFn: (values) => api.updateMember(workspace.id, member.userId, form.pickChanges(values)),
     successMessage: `${member.displayName} was updated`,
     onSuccess: onClose,
   });

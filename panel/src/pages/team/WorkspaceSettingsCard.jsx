@@ -1,5 +1,4 @@
 import { describeDivisorExample, DIVISOR_PRESET_OPTIONS } from "@cubemark/common/divisors";
-import { pickChangedFields } from "@cubemark/common/measurementForm";
 import { divisorSchema, workspaceNameSchema } from "@cubemark/common/validation";
 import { useWatch } from "react-hook-form";
 import * as z from "zod";
@@ -24,6 +23,10 @@ const UNIT_SYSTEM_OPTIONS = [
   { value: "metric", label: "Metric (cm, kg)" },
   { value: "imperial", label: "Imperial (in, lb)" },
 ];
+
+function createFormValues({ name, unitSystem, timeZone, dimDivisor }) {
+  return { name, unitSystem, timeZone, dimDivisor: String(dimDivisor) };
+}
 
 function listTimeZoneOptions(currentTimeZone) {
   const timeZones = new Set([currentTimeZone, "UTC", ...Intl.supportedValuesOf("timeZone")]);
@@ -61,11 +64,11 @@ function DivisorFields({ form }) {
 
 export function WorkspaceSettingsCard() {
   const { workspace } = useWorkspace();
-  const { name, unitSystem, timeZone, dimDivisor } = workspace;
-  const form = useSchemaForm(FORM_SCHEMA, { name, unitSystem, timeZone, dimDivisor: String(dimDivisor) });
+  const form = useSchemaForm(FORM_SCHEMA, createFormValues(workspace));
   const mutation = useWorkspaceMutation({
-    mutationFn: (values) => api.updateWorkspace(workspace.id, pickChangedFields(workspace, values)),
+    mutationFn: (values) => api.updateWorkspace(workspace.id, form.pickChanges(values)),
     successMessage: "Settings saved",
+    onSuccess: (savedWorkspace) => form.reset(createFormValues(savedWorkspace)),
   });
   return (
     <Card title="Workspace settings" description="These apply to everyone in the workspace.">
@@ -79,7 +82,7 @@ export function WorkspaceSettingsCard() {
           <SelectField
             label="Time zone"
             hint="Decides which day a record counts on."
-            options={listTimeZoneOptions(timeZone)}
+            options={listTimeZoneOptions(workspace.timeZone)}
             {...form.getFieldProps("timeZone")}
           />
           <SelectField

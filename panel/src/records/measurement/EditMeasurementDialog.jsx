@@ -1,11 +1,7 @@
 import { formatBarcode, restoreGroupSeparators } from "@cubemark/common/barcodes";
 import { listBranchOptions } from "@cubemark/common/branches";
 import { DIMENSION_LABELS } from "@cubemark/common/labels";
-import {
-  createMeasurementFormSchema,
-  createMeasurementFormValues,
-  pickChangedFields,
-} from "@cubemark/common/measurementForm";
+import { createMeasurementFormSchema, createMeasurementFormValues } from "@cubemark/common/measurementForm";
 import { DIMENSION_KEYS } from "@cubemark/common/measurements";
 import { computeWeights } from "@cubemark/common/weights";
 import { useState } from "react";
@@ -17,6 +13,7 @@ import { FieldRow, SelectField, TextField } from "../../components/Field.jsx";
 import { FormDialog } from "../../components/FormDialog.jsx";
 import { useSchemaForm } from "../../components/useSchemaForm.js";
 import { useWorkspace, useWorkspaceMutation } from "../../workspace/workspaceContext.js";
+import { ConcurrentChangeNotice } from "./ConcurrentChangeNotice.jsx";
 import { WeightFigures } from "./MeasurementFigures.jsx";
 
 /** Shows how the typed numbers were read, by the weights that they give. */
@@ -38,7 +35,7 @@ function restoreBarcode(changes) {
 
 export function EditMeasurementDialog({ measurement: currentMeasurement, onClose }) {
   const { units, branches } = useWorkspace();
-  // The form is compared with the version it opened on, so that saving never reverts someone else's newer edit.
+  // The version that the form opened on is the base of the edit, whatever is refetched meanwhile.
   const [measurement] = useState(currentMeasurement);
   const schema = createMeasurementFormSchema(measurement, units);
   const initialTexts = {
@@ -48,7 +45,7 @@ export function EditMeasurementDialog({ measurement: currentMeasurement, onClose
   const form = useSchemaForm(schema, initialTexts);
   const mutation = useWorkspaceMutation({
     mutationFn: (values) => {
-      const changes = restoreBarcode(pickChangedFields(schema.parse(initialTexts), values));
+      const changes = restoreBarcode(form.pickChanges(values));
       return api.updateMeasurement(measurement.id, { ...changes, baseUpdatedAt: measurement.updatedAt });
     },
     successMessage: "Measurement saved",
@@ -62,6 +59,7 @@ export function EditMeasurementDialog({ measurement: currentMeasurement, onClose
       width={560}
       {...{ form, mutation, onClose }}
     >
+      <ConcurrentChangeNotice measurement={measurement} />
       <FieldRow>
         {DIMENSION_KEYS.map((name) => (
           <TextField

@@ -1,6 +1,13 @@
 import { formatBarcode } from "@cubemark/common/barcodes";
 import { formatTimestamp } from "@cubemark/common/dates";
-import { MODE_LABELS, NO_BRANCH_LABEL, QUALITY_LABELS, SOURCE_LABELS, VERIFY_WARNING } from "@cubemark/common/labels";
+import {
+  BARCODE_TYPE_LABELS,
+  MODE_LABELS,
+  NO_BRANCH_LABEL,
+  QUALITY_LABELS,
+  SOURCE_LABELS,
+  VERIFY_WARNING,
+} from "@cubemark/common/labels";
 import { getMeasurementTitle } from "@cubemark/common/measurements";
 import { formatUncertainty, formatVolume } from "@cubemark/common/units";
 import { Suspense, useState } from "react";
@@ -28,13 +35,14 @@ const EditMeasurementDialog = loadComponent(() => import("./EditMeasurementDialo
 
 function listFacts(measurement, { units, workspace }) {
   const { barcode, barcodeType, uncertaintyCm } = measurement;
+  const barcodeLabel = barcodeType ? `Barcode (${BARCODE_TYPE_LABELS[barcodeType] ?? barcodeType})` : "Barcode";
   return [
     { label: "Measured by", value: measurement.createdByName },
     { label: "Branch", value: measurement.branchName ?? NO_BRANCH_LABEL },
     { label: "Captured", value: formatTimestamp(measurement.capturedAt, workspace.timeZone) },
     { label: "Last changed", value: formatTimestamp(measurement.updatedAt, workspace.timeZone) },
     { label: "Reference", value: measurement.reference },
-    { label: barcodeType ? `Barcode (${barcodeType})` : "Barcode", value: barcode && formatBarcode(barcode) },
+    { label: barcodeLabel, value: barcode && formatBarcode(barcode) },
     { label: "Volume", value: formatVolume(measurement.volumeCm3, units) },
     { label: "Divisor", value: `${measurement.dimDivisor} cm³/kg` },
     { label: "Tracking quality", value: QUALITY_LABELS[measurement.trackingQuality] },
