@@ -158,3 +158,31 @@ test("Export downloads an Excel workbook", async ({ page }) => {
   expect(download.suggestedFilename()).toMatch(/\.xlsx$/);
   expect(await readFile(await download.path(), "latin1")).toContain("xl/worksheets/sheet1.xml");
 });
+
+test("an export past the Excel row limit says what to do instead", async ({ page }) => {
+  await openMeasurements(page, [{ reference: "PO-1" }]);
+  await interceptApi(page, /^\/exports$/, async (route) =>
+    route.fulfill({ response: await route.fetch(), status: 422, json: { code: "xlsx_row_limit", message: "" } }),
+  );
+  await getButton(page, "Export").click();
+  await page.getByRole("button", { name: /^Excel/ }).click();
+
+  await expect(page.getByText(/at most 100,000 rows.*CSV/)).toBeVisible();
+});
+
+test("the first measurement replaces the empty state without a reload", async ({ page }) => {
+  const company = await createCompany();
+  await openPanel(page, company, "measurements");
+  await expect(getHeading(page, "No measurements yet")).toBeVisible();
+
+  await createMeasurements(company, [{ reference: "PO-1" }]);
+
+  await expectRowTitles(page, ["PO-1"]);
+});
+
+test("a narrow window shows the actual weight that dim weight exceeds", async ({ page }) => {
+  await page.setViewportSize({ width: 768, height: 1024 });
+  await openMeasurements(page, [{ reference: "PO-1", actualWeightKg: 2 }]);
+
+  await expect(page.getByText("actual 2.0 kg")).toBeVisible();
+});

@@ -6,7 +6,7 @@ import styles from "./Table.module.css";
 
 /**
  * A table whose cells take these attributes: `data-numeric` aligns to the right, and `data-from="medium"` or
- * `data-from="wide"` hides a column until the table is that wide. `data-until="medium"` does the opposite.
+ * `data-from="wide"` hides a column until the table is that wide. `data-until` does the opposite.
  */
 export function Table({ label, isStale, children }) {
   return (

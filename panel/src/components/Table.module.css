@@ -67,6 +67,12 @@
   }
 }
 
+@container (width >= 970px) {
+  .table [data-until="wide"] {
+    display: none;
+  }
+}
+
 @container (width < 970px) {
   .table [data-from="wide"] {
     display: none;

@@ -19,6 +19,11 @@ export function FilterBar({ hasFilters, onClear, children }) {
   );
 }
 
+/** Controls that wrap to the next row together. */
+export function FilterGroup({ children }) {
+  return <span className={styles.group}>{children}</span>;
+}
+
 export function FilterRowBreak() {
   return <span className={styles.rowBreak} />;
 }

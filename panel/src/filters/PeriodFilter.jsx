@@ -68,3 +68,13 @@ export function PeriodFilter({ period, onChange }) {
     </Popover>
   );
 }
+
+/** Explains why the page shows another period than its link asks for. */
+export function PeriodNotice({ period: { label, rangeProblem } }) {
+  if (!rangeProblem) return null;
+  return (
+    <Notice tone="warning">
+      The dates in this link can&apos;t be used, so the period is “{label}”. {rangeProblem}
+    </Notice>
+  );
+}

@@ -1,8 +1,8 @@
-import { LIMITS } from "@cubemark/common/limits";
 import { useEffect, useEffectEvent, useState } from "react";
 import { IoSearchOutline } from "react-icons/io5";
 
 import styles from "./filters.module.css";
+import { MAX_SEARCH_LENGTH } from "./filterSchema.js";
 
 const DEBOUNCE_DELAY_MS = 250;
 
@@ -27,7 +27,7 @@ export function SearchFilter({ placeholder, filters, onChange }) {
         type="search"
         aria-label="Search"
         placeholder={placeholder}
-        maxLength={LIMITS.barcodeLength}
+        maxLength={MAX_SEARCH_LENGTH}
         value={draftText ?? filters.search ?? ""}
         onChange={(event) => setDraftText(event.target.value)}
       />

@@ -1,5 +1,9 @@
 // A filter schema maps each query parameter of a page to a predicate. Values that fail it are ignored, so that a
 // mistyped link opens the page instead of an error.
+import { LIMITS } from "@cubemark/common/limits";
+
+/** Search must take a whole barcode. */
+export const MAX_SEARCH_LENGTH = LIMITS.barcodeLength;
 
 export const ID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 
@@ -7,7 +11,7 @@ export const ID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 export const NO_BRANCH_ID = "none";
 export const REMOVED_USER_ID = "removed";
 
-export const isText = (value) => value.trim() !== "";
+export const isSearchText = (value) => value.trim() !== "" && value.length <= MAX_SEARCH_LENGTH;
 export const isFlag = (value) => value === "true";
 export const isBranchId = (value) => value === NO_BRANCH_ID || ID_PATTERN.test(value);
 export const isUserId = (value) => value === REMOVED_USER_ID || ID_PATTERN.test(value);

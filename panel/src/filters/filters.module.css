@@ -10,6 +10,12 @@
   margin-block: 4px;
 }
 
+.group {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
+}
+
 .rowBreak {
   flex-basis: 100%;
 }

@@ -56,14 +56,20 @@ export function formatDateRange({ fromDate, toDate }) {
   return `${formatLocalDate(fromDate, isSameYear ? "d MMM" : undefined)} – ${formatLocalDate(toDate)}`;
 }
 
+function resolvePreset(preset, todayDate) {
+  if (!preset) return { preset, label: "All dates", range: {} };
+  return { preset, label: PERIOD_PRESETS[preset].label, range: PERIOD_PRESETS[preset].getRange(todayDate) };
+}
+
 /**
  * Returns `{preset, label, range}` for the period in `filters`. `preset` is "custom" for a custom range. Without a
  * valid period, it falls back to `defaultPreset`, or else to all dates, whose `preset` is null and `range` is empty.
+ * `rangeProblem` then says why a custom range in `filters` was not used.
  */
 export function resolvePeriod({ period, fromDate, toDate }, todayDate, { defaultPreset = null, maxDayCount } = {}) {
   const range = { fromDate, toDate };
-  if (!findRangeProblem(range, maxDayCount)) return { preset: "custom", label: formatDateRange(range), range };
-  const preset = period ?? defaultPreset;
-  if (!preset) return { preset, label: "All dates", range: {} };
-  return { preset, label: PERIOD_PRESETS[preset].label, range: PERIOD_PRESETS[preset].getRange(todayDate) };
+  const rangeProblem = findRangeProblem(range, maxDayCount);
+  if (!rangeProblem) return { preset: "custom", label: formatDateRange(range), range };
+  const presetPeriod = resolvePreset(period ?? defaultPreset, todayDate);
+  return fromDate || toDate ? { ...presetPeriod, rangeProblem } : presetPeriod;
 }

@@ -4,8 +4,11 @@ import { SEVERITY_TONES } from "@cubemark/common/tokens";
 
 import { Badge, BadgeRow } from "../components/Badge.jsx";
 
+// Beside damage types, a bare "Unknown" would not say what is unknown.
+const PARTY_LABELS = { ...RESPONSIBLE_PARTY_LABELS, unknown: "Unknown party" };
+
 export function listResponsibleParties(items) {
-  return [...new Set(items.map(({ responsibleParty }) => RESPONSIBLE_PARTY_LABELS[responsibleParty]))];
+  return [...new Set(items.map(({ responsibleParty }) => PARTY_LABELS[responsibleParty]))];
 }
 
 export function SeverityBadge({ severity }) {

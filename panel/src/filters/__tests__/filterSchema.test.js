@@ -1,8 +1,8 @@
 import { expect, test } from "vitest";
 
-import { applyFilterChanges, createKeyPredicate, isBranchId, isText, parseFilters } from "../filterSchema.js";
+import { applyFilterChanges, createKeyPredicate, isBranchId, isSearchText, parseFilters } from "../filterSchema.js";
 
-const SCHEMA = { search: isText, branchId: isBranchId, mode: createKeyPredicate({ box: "Box" }) };
+const SCHEMA = { search: isSearchText, branchId: isBranchId, mode: createKeyPredicate({ box: "Box" }) };
 
 test("parseFilters keeps valid values", () => {
   const filters = { search: "50% & more", branchId: "none", mode: "box" };
@@ -16,6 +16,10 @@ test.each(["search=+", "branchId=7", "mode=toString", "constructor=1", "workspac
     expect(parseFilters(new URLSearchParams(query), SCHEMA)).toEqual({});
   },
 );
+
+test("parseFilters ignores a search that is too long for the server", () => {
+  expect(parseFilters(new URLSearchParams({ search: "x".repeat(2001) }), SCHEMA)).toEqual({});
+});
 
 test("applyFilterChanges sets and removes parameters, and keeps the others", () => {
   const searchParams = new URLSearchParams("mode=box&sort=capturedAt");

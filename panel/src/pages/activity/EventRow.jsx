@@ -1,5 +1,4 @@
 import { listFieldChanges } from "@cubemark/common/changes";
-
 import { formatDimensions, formatWeight } from "@cubemark/common/units";
 import { memo } from "react";
 

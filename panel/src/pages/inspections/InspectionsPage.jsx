@@ -6,14 +6,15 @@ import { api } from "../../api/client.js";
 import { Card } from "../../components/Card.jsx";
 import { Page } from "../../components/Page.jsx";
 import { QueryContent } from "../../components/QueryContent.jsx";
-import { NoMatchState, StateMessage } from "../../components/StateMessage.jsx";
+import { NoMatchState } from "../../components/StateMessage.jsx";
 import { ListFooter } from "../../components/Table.jsx";
 import { BranchFilter, FilterBar, FilterRowBreak, MemberFilter, SelectFilter } from "../../filters/FilterControls.jsx";
-import { createKeyPredicate, isBranchId, isText, isUserId } from "../../filters/filterSchema.js";
+import { createKeyPredicate, isBranchId, isSearchText, isUserId } from "../../filters/filterSchema.js";
 import { PERIOD_SCHEMA } from "../../filters/period.js";
-import { PeriodFilter } from "../../filters/PeriodFilter.jsx";
+import { PeriodFilter, PeriodNotice } from "../../filters/PeriodFilter.jsx";
 import { SearchFilter } from "../../filters/SearchFilter.jsx";
 import { useRecordFilters } from "../../filters/useRecordFilters.js";
+import { NoRecordsState } from "../../records/NoRecordsState.jsx";
 import { useRecordList } from "../../records/useRecordList.js";
 import { useWorkspace } from "../../workspace/workspaceContext.js";
 import { InspectionTable } from "./InspectionTable.jsx";
@@ -32,13 +33,13 @@ const DAMAGE_FILTERS = [
 const FILTER_SCHEMA = {
   ...PERIOD_SCHEMA,
   ...Object.fromEntries(DAMAGE_FILTERS.map(({ name, valueLabels }) => [name, createKeyPredicate(valueLabels)])),
-  search: isText,
+  search: isSearchText,
   branchId: isBranchId,
   createdBy: isUserId,
 };
 
 const NO_INSPECTIONS_STATE = (
-  <StateMessage
+  <NoRecordsState
     icon={IoClipboardOutline}
     title="No inspections yet"
     message="When someone submits a damage inspection in the Cubemark app, its report appears here."
@@ -62,6 +63,7 @@ export function InspectionsPage() {
           <SelectFilter key={filter.name} options={listOptions(valueLabels)} {...filter} {...filterProps} />
         ))}
       </FilterBar>
+      <PeriodNotice period={period} />
       <Card isFlush>
         <QueryContent
           query={query}

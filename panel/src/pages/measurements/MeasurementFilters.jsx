@@ -1,8 +1,8 @@
 import { listOptions, MODE_LABELS, SOURCE_LABELS } from "@cubemark/common/labels";
 import { IoAlertCircleOutline, IoCreateOutline, IoTrendingUpOutline, IoWarningOutline } from "react-icons/io5";
 
-import { BranchFilter, FilterRowBreak, FlagFilter, MemberFilter, SelectFilter } from "../../filters/FilterControls.jsx";
-import { createKeyPredicate, isBranchId, isFlag, isText, isUserId } from "../../filters/filterSchema.js";
+import { BranchFilter, FilterGroup, FlagFilter, MemberFilter, SelectFilter } from "../../filters/FilterControls.jsx";
+import { createKeyPredicate, isBranchId, isFlag, isSearchText, isUserId } from "../../filters/filterSchema.js";
 import { PERIOD_SCHEMA } from "../../filters/period.js";
 import { PeriodFilter } from "../../filters/PeriodFilter.jsx";
 import { SearchFilter } from "../../filters/SearchFilter.jsx";
@@ -17,7 +17,7 @@ const FLAGS = [
 export const MEASUREMENT_FILTER_SCHEMA = {
   ...PERIOD_SCHEMA,
   ...Object.fromEntries(FLAGS.map(({ name }) => [name, isFlag])),
-  search: isText,
+  search: isSearchText,
   branchId: isBranchId,
   createdBy: isUserId,
   mode: createKeyPredicate(MODE_LABELS),
@@ -39,10 +39,11 @@ export function MeasurementFilters({ period, ...filterProps }) {
         options={listOptions(SOURCE_LABELS)}
         {...filterProps}
       />
-      <FilterRowBreak />
-      {FLAGS.map((flag) => (
-        <FlagFilter key={flag.name} {...flag} {...filterProps} />
-      ))}
+      <FilterGroup>
+        {FLAGS.map((flag) => (
+          <FlagFilter key={flag.name} {...flag} {...filterProps} />
+        ))}
+      </FilterGroup>
     </>
   );
 }

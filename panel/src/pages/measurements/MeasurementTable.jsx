@@ -10,10 +10,26 @@ import { RecordLink } from "../../records/RecordLink.jsx";
 import { useWorkspace } from "../../workspace/workspaceContext.js";
 import styles from "./MeasurementTable.module.css";
 
+/** Says which weight is charged. Without the Actual and Dim columns, it gives the actual weight that dim exceeds. */
+function ChargeBasis({ measurement: { actualWeightKg, dimWeightKg, chargeableWeightKg } }) {
+  const { units } = useWorkspace();
+  if (chargeableWeightKg > dimWeightKg) return "by weight";
+  if (actualWeightKg === null) return "by volume";
+  return (
+    <>
+      <span data-from="wide">by volume</span>
+      <span data-until="wide" className={styles.wrappedFigure}>
+        actual {formatWeight(actualWeightKg, units)}
+      </span>
+    </>
+  );
+}
+
 function MeasurementRow({ measurement, isSelected, onSelect }) {
   const { units } = useWorkspace();
   const { id, reference, barcode, mode, source, actualWeightKg, dimWeightKg, chargeableWeightKg } = measurement;
   const title = getMeasurementTitle(measurement);
+  const barcodeText = reference && barcode && formatBarcode(barcode);
   return (
     <LinkRow isHighlighted={isSelected}>
       <td>
@@ -21,7 +37,10 @@ function MeasurementRow({ measurement, isSelected, onSelect }) {
       </td>
       <th scope="row">
         <div className={styles.identity}>
-          <CellText leading={<ModeTile mode={mode} />} detail={reference && barcode && formatBarcode(barcode)}>
+          <CellText
+            leading={<ModeTile mode={mode} />}
+            detail={barcodeText && <span title={barcodeText}>{barcodeText}</span>}
+          >
             <RecordLink kind="measurement" id={id}>
               {title}
             </RecordLink>
@@ -37,7 +56,7 @@ function MeasurementRow({ measurement, isSelected, onSelect }) {
       </td>
       <td data-from="medium">
         <CellText detail={`${MODE_LABELS[mode]} · ${SOURCE_LABELS[source]}`}>
-          <span className={styles.dimensions}>{formatDimensions(measurement, units)}</span>
+          <span className={styles.wrappedFigure}>{formatDimensions(measurement, units)}</span>
         </CellText>
       </td>
       <td data-from="wide" data-numeric className={styles.secondaryWeight}>
@@ -47,7 +66,7 @@ function MeasurementRow({ measurement, isSelected, onSelect }) {
         {formatWeight(dimWeightKg, units)}
       </td>
       <td data-numeric>
-        <CellText detail={chargeableWeightKg > dimWeightKg ? "by weight" : "by volume"}>
+        <CellText detail={<ChargeBasis measurement={measurement} />}>
           <strong>{formatWeight(chargeableWeightKg, units)}</strong>
         </CellText>
       </td>

@@ -16,7 +16,7 @@
 }
 
 /* A figure wraps rather than losing digits to an ellipsis. */
-.dimensions {
+.wrappedFigure {
   white-space: normal;
 }
 

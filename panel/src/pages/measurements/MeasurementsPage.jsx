@@ -8,11 +8,13 @@ import { Button } from "../../components/Button.jsx";
 import { Card } from "../../components/Card.jsx";
 import { Page } from "../../components/Page.jsx";
 import { QueryContent } from "../../components/QueryContent.jsx";
-import { NoMatchState, StateMessage } from "../../components/StateMessage.jsx";
+import { NoMatchState } from "../../components/StateMessage.jsx";
 import { ListFooter } from "../../components/Table.jsx";
 import { FilterBar } from "../../filters/FilterControls.jsx";
+import { PeriodNotice } from "../../filters/PeriodFilter.jsx";
 import { useFilters } from "../../filters/useFilters.js";
 import { useRecordFilters } from "../../filters/useRecordFilters.js";
+import { NoRecordsState } from "../../records/NoRecordsState.jsx";
 import { useRecordList } from "../../records/useRecordList.js";
 import { getWorkspaceQueryKey, useWorkspace } from "../../workspace/workspaceContext.js";
 import { ExportMenu } from "./ExportMenu.jsx";
@@ -27,7 +29,7 @@ const SORT_SCHEMA = {
 const DEFAULT_SORTING = { sort: "capturedAt", order: "desc" };
 
 const NO_MEASUREMENTS_STATE = (
-  <StateMessage
+  <NoRecordsState
     icon={IoCubeOutline}
     title="No measurements yet"
     message="Measure something in the Cubemark app. It appears here as soon as the phone syncs."
@@ -51,6 +53,11 @@ function SummaryText({ query }) {
       <strong>{formatWeight(query.data.chargeableWeightKg, units)}</strong> chargeable
     </>
   );
+}
+
+function describeShownRows(shownCount, matchCount) {
+  const shownText = `Showing ${formatNumber(shownCount)}`;
+  return matchCount ? `${shownText} of ${formatNumber(matchCount)}` : shownText;
 }
 
 export function MeasurementsPage() {
@@ -85,6 +92,7 @@ export function MeasurementsPage() {
       <FilterBar hasFilters={hasFilters} onClear={clearFilters}>
         <MeasurementFilters period={period} filters={filters} onChange={setFilters} />
       </FilterBar>
+      <PeriodNotice period={period} />
       <Card isFlush>
         <QueryContent
           query={listQuery}
@@ -100,10 +108,7 @@ export function MeasurementsPage() {
                 sorting={sorting}
                 onSort={setSorting}
               />
-              <ListFooter
-                query={listQuery}
-                summary={`Showing ${formatNumber(measurements.length)}${matchCount ? ` of ${formatNumber(matchCount)}` : ""}`}
-              />
+              <ListFooter query={listQuery} summary={describeShownRows(measurements.length, matchCount)} />
             </>
           )}
         </QueryContent>

@@ -12,7 +12,7 @@ import { ListSkeleton } from "../../components/Skeleton.jsx";
 import { CellText, Table } from "../../components/Table.jsx";
 import { REMOVED_USER_ID } from "../../filters/filterSchema.js";
 import { formatDateRange, MAX_REPORT_DAY_COUNT, PERIOD_SCHEMA } from "../../filters/period.js";
-import { PeriodFilter } from "../../filters/PeriodFilter.jsx";
+import { PeriodFilter, PeriodNotice } from "../../filters/PeriodFilter.jsx";
 import { useFilters } from "../../filters/useFilters.js";
 import { usePeriod } from "../../filters/usePeriod.js";
 import { getPagePath } from "../../workspace/paths.js";
@@ -131,8 +131,8 @@ function MemberTable({ teamFigures, range, isStale }) {
           <th scope="col" data-from="medium" style={{ width: "max(88px, 9cqw)" }}>
             Role
           </th>
-          <th scope="col" data-from="wide" style={{ width: "12cqw" }}>
-            Default branch
+          <th scope="col" data-from="wide" style={{ width: "12cqw" }} title="Default branch">
+            Branch
           </th>
           <th scope="col" data-numeric style={{ width: "max(96px, 15cqw)" }}>
             Measured
@@ -170,15 +170,18 @@ export function MembersCard() {
     placeholderData: keepPreviousData,
   });
   return (
-    <Card
-      isFlush
-      title="Members"
-      description={`Figures for ${formatDateRange(period.range)}`}
-      aside={<PeriodFilter period={period} onChange={setFilters} />}
-    >
-      <QueryContent query={query} skeleton={<ListSkeleton rowCount={5} />}>
-        {({ items }) => <MemberTable teamFigures={items} range={period.range} isStale={query.isPlaceholderData} />}
-      </QueryContent>
-    </Card>
+    <>
+      <PeriodNotice period={period} />
+      <Card
+        isFlush
+        title="Members"
+        description={`Figures for ${formatDateRange(period.range)}`}
+        aside={<PeriodFilter period={period} onChange={setFilters} />}
+      >
+        <QueryContent query={query} skeleton={<ListSkeleton rowCount={5} />}>
+          {({ items }) => <MemberTable teamFigures={items} range={period.range} isStale={query.isPlaceholderData} />}
+        </QueryContent>
+      </Card>
+    </>
   );
 }
