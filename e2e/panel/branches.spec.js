@@ -15,6 +15,7 @@ import {
 
 // Amsterdam's clocks went back on 26 October 2025, which made that day 25 hours long.
 const DST_DAY_QUERY = "fromDate=2025-10-26&toDate=2025-10-26";
+const YEAR_BY_DAY_QUERY = "fromDate=2025-01-01&toDate=2025-12-31&interval=day";
 
 // The browser is in another zone than the workspace, whose zone alone decides a record's day.
 test.use({ timezoneId: "America/Los_Angeles" });
@@ -127,6 +128,30 @@ test("a range of more than 366 days is refused with a message", async ({ page })
   await selectCustomRange(page, "2024-01-01", "2025-01-01");
 
   await expect(page.getByRole("alert")).toHaveText("Choose at most 366 days.");
+});
+
+test("a link with a range of more than 366 days says which period is shown instead", async ({ page }) => {
+  await openPanel(page, await createCompany(), "branches?fromDate=2020-01-01&toDate=2025-01-01");
+
+  await expect(page.getByText("so the period is “Last 14 days”. Choose at most 366 days.")).toBeVisible();
+});
+
+test("the table pages through a year of days and keeps the period's totals", async ({ page }) => {
+  await openPanel(page, await createDaylightSavingCompany(), `branches?${YEAR_BY_DAY_QUERY}`);
+  const sundayCell = getLink(page, "2 measurements, A, Sun 26 Oct 2025");
+  await expect(getLink(page, "3 measurements, A, whole period")).toBeVisible();
+  await expect(sundayCell).toBeHidden();
+
+  await getButton(page, "Earlier").click();
+
+  await expect(sundayCell).toBeAttached();
+});
+
+test("a narrow bar opens its day in every branch", async ({ page }) => {
+  await openPanel(page, await createDaylightSavingCompany(), `branches?${YEAR_BY_DAY_QUERY}`);
+  await page.getByRole("figure").locator("a").nth(1).click();
+
+  await expectRowTitles(page, ["SUN-2330", "SUN-0230", "SUN-0000"]);
 });
 
 test("the tiles follow new records without a reload", async ({ page }) => {

@@ -4,8 +4,11 @@ import { Link } from "react-router";
 
 import styles from "./BranchChart.module.css";
 import { BranchName } from "./BranchName.jsx";
-import { listBucketTotals, listLegendEntries } from "./branchSeries.js";
+import { createStackGradient, listBucketTotals, listLegendEntries } from "./branchSeries.js";
 import { listBucketLabels, listCountTicks } from "./chartAxes.js";
+
+// With more bars than this, each is too narrow to point at one of its segments.
+const MAX_SEGMENTED_BAR_COUNT = 92;
 
 function BucketTooltip({ label, total, segments, activeBranchId, side }) {
   return (
@@ -24,8 +27,29 @@ function BucketTooltip({ label, total, segments, activeBranchId, side }) {
   );
 }
 
-function BucketColumn({ bucket, axisLabel, segments, total, axisMax, tooltipSide, getRecordsPath }) {
+function SegmentLinks({ range, segments, getRecordsPath }) {
+  return segments.map(({ branchId, color, count }) => (
+    <Link
+      key={branchId}
+      to={getRecordsPath({ ...range, branchId })}
+      tabIndex={-1}
+      className={styles.segment}
+      data-branch-id={branchId}
+      style={{ flexGrow: count, "--segment-color": color }}
+    />
+  ));
+}
+
+/** One element for the whole bar, which keeps a year of days cheap to draw. */
+function BarLink({ range, segments, getRecordsPath }) {
+  return (
+    <Link to={getRecordsPath(range)} tabIndex={-1} style={{ flexGrow: 1, background: createStackGradient(segments) }} />
+  );
+}
+
+function BucketColumn({ bucket, axisLabel, segments, total, axisMax, tooltipSide, isSegmented, getRecordsPath }) {
   const [hover, setHover] = useState(null);
+  const BarContent = isSegmented ? SegmentLinks : BarLink;
   return (
     <div
       className={styles.column}
@@ -33,15 +57,7 @@ function BucketColumn({ bucket, axisLabel, segments, total, axisMax, tooltipSide
       onPointerLeave={() => setHover(null)}
     >
       <div className={styles.bar} style={{ height: `${(100 * total) / axisMax}%` }} aria-hidden>
-        {segments.map(({ branchId, color, count }) => (
-          <Link
-            key={branchId}
-            to={getRecordsPath({ ...bucket.range, branchId })}
-            tabIndex={-1}
-            data-branch-id={branchId}
-            style={{ flexGrow: count, "--segment-color": color }}
-          />
-        ))}
+        {total > 0 && <BarContent range={bucket.range} segments={segments} getRecordsPath={getRecordsPath} />}
       </div>
       <span className={styles.columnLabel}>{axisLabel}</span>
       {hover && (
@@ -81,6 +97,7 @@ export function BranchChart({ buckets, series, interval, getRecordsPath }) {
               total={totals[index]}
               axisMax={ticks.at(-1)}
               tooltipSide={index < buckets.length / 2 ? "right" : "left"}
+              isSegmented={buckets.length <= MAX_SEGMENTED_BAR_COUNT}
               getRecordsPath={getRecordsPath}
             />
           ))}

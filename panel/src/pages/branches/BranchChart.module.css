@@ -47,12 +47,12 @@
   width: max(var(--bar-width), min(100%, 4px));
 }
 
-.bar a {
+.segment {
   flex-basis: 0;
   container-type: size;
 }
 
-.bar a::before {
+.segment::before {
   display: block;
   height: 100%;
   background: var(--segment-color);
@@ -61,7 +61,7 @@
 
 /* Only a segment that is large enough gives up room for a gap and rounded corners. */
 @container (width >= 12px) and (height >= 5px) {
-  .bar a::before {
+  .segment::before {
     height: calc(100% - 1.5px);
     border-radius: 3px;
   }

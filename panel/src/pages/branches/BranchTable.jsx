@@ -1,11 +1,16 @@
 import { formatLocalDate } from "@cubemark/common/dates";
 import { formatCount, formatNumber } from "@cubemark/common/numbers";
+import { useState } from "react";
 import { Link } from "react-router";
 
+import { Button } from "../../components/Button.jsx";
+import { formatDateRange } from "../../filters/period.js";
 import { BranchName } from "./BranchName.jsx";
 import { listBucketTotals, sumValues } from "./branchSeries.js";
 import styles from "./BranchTable.module.css";
 
+// A year of weeks fits. A year of days would be thousands of links, which take seconds to draw.
+const MAX_COLUMN_COUNT = 54;
 const HEADING_PATTERNS = { day: ["EEEEEE", "d"], week: ["MMM", "d"], month: ["yyyy", "MMM"] };
 const ARROW_STEPS = { ArrowLeft: [0, -1], ArrowRight: [0, 1], ArrowUp: [-1, 0], ArrowDown: [1, 0] };
 
@@ -33,8 +38,7 @@ function BucketHeading({ bucket: { range, label }, interval }) {
 }
 
 /** One row of counts. With `maxCount`, each cell is shaded by its share of it. */
-function CountRow({ heading, name, branchId, counts, maxCount, buckets, getRecordsPath }) {
-  const total = sumValues(counts);
+function CountRow({ heading, name, branchId, counts, total, maxCount, buckets, getRecordsPath }) {
   const describeCell = (count, periodLabel) => `${formatCount(count, "measurement")}, ${name}, ${periodLabel}`;
   return (
     <tr>
@@ -61,43 +65,76 @@ function CountRow({ heading, name, branchId, counts, maxCount, buckets, getRecor
   );
 }
 
-export function BranchTable({ buckets, series, interval, getRecordsPath }) {
-  const maxCount = Math.max(1, ...series.map(({ counts }) => Math.max(...counts)));
-  const rowProps = { buckets, getRecordsPath };
+function ColumnPager({ buckets, onShowEarlier, onShowLater }) {
+  const range = { fromDate: buckets[0].range.fromDate, toDate: buckets.at(-1).range.toDate };
   return (
-    <div className={styles.scroller}>
-      <table className={styles.table} aria-label="Measurements by branch" onKeyDown={moveFocusWithArrows}>
-        <thead>
-          <tr>
-            <th scope="col">Branch</th>
-            {buckets.map((bucket) => (
-              <BucketHeading key={bucket.range.fromDate} bucket={bucket} interval={interval} />
+    <footer className={styles.pager}>
+      <p role="status">Showing {formatDateRange(range)}. Totals cover the whole period.</p>
+      <Button isSmall disabled={!onShowEarlier} onClick={onShowEarlier}>
+        Earlier
+      </Button>
+      <Button isSmall disabled={!onShowLater} onClick={onShowLater}>
+        Later
+      </Button>
+    </footer>
+  );
+}
+
+/** Shows `MAX_COLUMN_COUNT` buckets at a time, the newest first. Give it a `key` that changes with the buckets. */
+export function BranchTable({ buckets, series, interval, getRecordsPath }) {
+  const [endIndex, setEndIndex] = useState(buckets.length);
+  const startIndex = Math.max(0, endIndex - MAX_COLUMN_COUNT);
+  const shownBuckets = buckets.slice(startIndex, endIndex);
+  const maxCount = Math.max(1, ...series.map(({ counts }) => Math.max(...counts)));
+  const getRowProps = (counts) => ({
+    counts: counts.slice(startIndex, endIndex),
+    total: sumValues(counts),
+    buckets: shownBuckets,
+    getRecordsPath,
+  });
+  return (
+    <>
+      <div className={styles.scroller}>
+        <table className={styles.table} aria-label="Measurements by branch" onKeyDown={moveFocusWithArrows}>
+          <thead>
+            <tr>
+              <th scope="col">Branch</th>
+              {shownBuckets.map((bucket) => (
+                <BucketHeading key={bucket.range.fromDate} bucket={bucket} interval={interval} />
+              ))}
+              <th scope="col">Total</th>
+            </tr>
+          </thead>
+          <tbody>
+            {series.map((entry) => (
+              <CountRow
+                key={entry.branchId}
+                heading={<BranchName series={entry} />}
+                name={entry.name}
+                branchId={entry.branchId}
+                maxCount={maxCount}
+                {...getRowProps(entry.counts)}
+              />
             ))}
-            <th scope="col">Total</th>
-          </tr>
-        </thead>
-        <tbody>
-          {series.map((entry) => (
-            <CountRow
-              key={entry.branchId}
-              heading={<BranchName series={entry} />}
-              maxCount={maxCount}
-              {...entry}
-              {...rowProps}
-            />
-          ))}
-        </tbody>
-        {series.length > 1 && (
-          <tfoot>
-            <CountRow
-              heading="All branches"
-              name="all branches"
-              counts={listBucketTotals({ buckets, series })}
-              {...rowProps}
-            />
-          </tfoot>
-        )}
-      </table>
-    </div>
+          </tbody>
+          {series.length > 1 && (
+            <tfoot>
+              <CountRow
+                heading="All branches"
+                name="all branches"
+                {...getRowProps(listBucketTotals({ buckets, series }))}
+              />
+            </tfoot>
+          )}
+        </table>
+      </div>
+      {buckets.length > MAX_COLUMN_COUNT && (
+        <ColumnPager
+          buckets={shownBuckets}
+          onShowEarlier={startIndex > 0 ? () => setEndIndex(startIndex) : undefined}
+          onShowLater={endIndex < buckets.length ? () => setEndIndex(endIndex + MAX_COLUMN_COUNT) : undefined}
+        />
+      )}
+    </>
   );
 }

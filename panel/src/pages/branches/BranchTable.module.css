@@ -127,3 +127,16 @@
     content: "";
   }
 }
+
+.pager {
+  display: flex;
+  align-items: center;
+  gap: 8px;
+  margin-top: 12px;
+}
+
+.pager p {
+  flex: 1;
+  color: var(--color-muted-text);
+  font-size: 13px;
+}

@@ -1,6 +1,5 @@
 import { listOptions } from "@cubemark/common/labels";
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
-
 import { memo } from "react";
 import { IoBarChartOutline } from "react-icons/io5";
 import { Link } from "react-router";
@@ -16,7 +15,7 @@ import { StateMessage } from "../../components/StateMessage.jsx";
 import { BranchFilter } from "../../filters/FilterControls.jsx";
 import { createKeyPredicate, isBranchId } from "../../filters/filterSchema.js";
 import { countDays, formatDateRange, MAX_REPORT_DAY_COUNT, PERIOD_SCHEMA } from "../../filters/period.js";
-import { PeriodFilter } from "../../filters/PeriodFilter.jsx";
+import { PeriodFilter, PeriodNotice } from "../../filters/PeriodFilter.jsx";
 import { useFilters } from "../../filters/useFilters.js";
 import { usePeriod } from "../../filters/usePeriod.js";
 import { useLiveQueryOptions } from "../../workspace/liveContext.js";
@@ -84,7 +83,7 @@ const CountCards = memo(function CountCards({ report, scope }) {
       </Card>
       {series.length > 0 && (
         <Card title="By branch" aside={<p className={styles.hint}>Select a {interval} to see its measurements</p>}>
-          <BranchTable {...viewProps} />
+          <BranchTable key={`${scope.fromDate} ${scope.toDate} ${interval}`} {...viewProps} />
         </Card>
       )}
     </>
@@ -136,6 +135,7 @@ export function BranchesPage() {
   );
   return (
     <Page title="Branches" subtitle={`${formatDateRange(period.range)} · ${workspace.timeZone}`} actions={actions}>
+      <PeriodNotice period={period} />
       <div className={styles.dashboard}>
         {!hasOutage && (
           <div className={styles.section} aria-busy={tilesQuery.isPlaceholderData}>

@@ -75,3 +75,12 @@ export function listLegendEntries(series) {
   const sharedEntry = { name: `${sharedCount} other branches`, color: SHARED_COLOR };
   return [...activeSeries.filter(({ color }) => color !== SHARED_COLOR), sharedEntry];
 }
+
+/** Returns a CSS gradient that stacks `segments`, each `{color, count}`, upwards in proportion to their counts. */
+export function createStackGradient(segments) {
+  const counts = segments.map(({ count }) => count);
+  const total = sumValues(counts);
+  const getOffset = (index) => `${(100 * sumValues(counts.slice(0, index))) / total}%`;
+  const colorStops = segments.map(({ color }, index) => `${color} ${getOffset(index)} ${getOffset(index + 1)}`);
+  return `linear-gradient(to top, ${colorStops.join(", ")})`;
+}

@@ -2,7 +2,14 @@ import { addLocalDays } from "@cubemark/common/dates";
 import * as fc from "fast-check";
 import { expect, test } from "vitest";
 
-import { buildBranchSeries, chooseInterval, INTERVAL_LABELS, listLegendEntries, sumValues } from "../branchSeries.js";
+import {
+  buildBranchSeries,
+  chooseInterval,
+  createStackGradient,
+  INTERVAL_LABELS,
+  listLegendEntries,
+  sumValues,
+} from "../branchSeries.js";
 
 function createReport(fromDate, countsByBranchId) {
   const branches = countsByBranchId.map(([branchId, counts]) => ({
@@ -73,4 +80,13 @@ test.each([
   [365, "month"],
 ])("%i days are grouped by %s", (dayCount, expectedInterval) => {
   expect(chooseInterval(dayCount)).toBe(expectedInterval);
+});
+
+test("a stack gradient gives each segment its share of the bar", () => {
+  const segments = [
+    { color: "red", count: 3 },
+    { color: "blue", count: 1 },
+  ];
+
+  expect(createStackGradient(segments)).toBe("linear-gradient(to top, red 0% 75%, blue 75% 100%)");
 });
