@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 
-const TYPING_PAUSE_MS = 250;
+export const TYPING_PAUSE_MS = 250;
 
 /** Follows `text` once typing has paused, so that a server search is not sent for every character. */
 export function useDebouncedText(text) {

@@ -3,6 +3,7 @@ import { BackHandler } from "react-native";
 
 import { buildInspection, buildMeasurement } from "../../../../testing/fixtures.js";
 import { flushUpdates, renderScreen } from "../../../../testing/renderApp.js";
+import { TYPING_PAUSE_MS } from "../../../state/useDebouncedText.js";
 import { HistoryScreen } from "../HistoryScreen.js";
 
 function renderHistory(options) {
@@ -17,6 +18,7 @@ async function pressControl(role, name) {
 
 async function searchFor(text) {
   fireEvent.changeText(screen.getByLabelText("Search"), text);
+  await act(() => new Promise((resolve) => setTimeout(resolve, TYPING_PAUSE_MS)));
   await flushUpdates();
 }
 
