@@ -42,9 +42,5 @@ def restore_missing_media(context: AppContext, session: Session, user_ids: Seque
         .order_by(MediaFile.received_at)
         .limit(1)
     )
-    if (
-        oldest_file
-        and oldest_file.workspace_id
-        and not context.media_storage.read_file(oldest_file, MediaSize.ORIGINAL)
-    ):
+    if oldest_file and context.media_storage.read_file(oldest_file, MediaSize.ORIGINAL) is None:
         upload_media(session, context.media_storage, oldest_file.workspace_id)

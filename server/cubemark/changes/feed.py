@@ -44,7 +44,7 @@ def get_changes(session: Session, user_id: UUID, query: ChangesQuery) -> Changes
         sequence=until,
         has_more=until < current_sequence,
         measurements=build_measurement_responses(session, [row for row in measurements if not row.deleted]),
-        inspections=build_inspection_responses(session, inspections) if inspections else [],
+        inspections=build_inspection_responses(session, inspections),
         deleted_measurement_ids=list({*purged_ids, *(row.id for row in measurements if row.deleted)}),
         overwritten_edits=[OverwrittenEdit.model_validate(version) for version in overwritten_versions],
     )

@@ -18,7 +18,7 @@ from cubemark.models.workspaces import Branch, Workspace
 
 BATCH_SIZE = 2000
 
-# The fields of ExportRecord as one JSON column. PyMySQL decodes each column in Python, which took half of the time.
+# The fields of ExportRecord as one JSON column. PyMySQL decodes each column in Python, which is slow.
 RECORD_JSON = func.json_array(
     func.lower(func.hex(Measurement.id)),
     build_unix_seconds(Measurement.captured_at),

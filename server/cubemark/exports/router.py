@@ -55,8 +55,5 @@ def download_export(
         context.engine, build_statement(session, export.workspace, export.request), export.locale
     )
     exit_stack.callback(batches.close)
-    headers = {
-        "Content-Disposition": f'attachment; filename="{build_file_name(export.workspace, export_format)}"',
-        "Cache-Control": "no-store",
-    }
+    headers = {"Content-Disposition": f'attachment; filename="{build_file_name(export.workspace, export_format)}"'}
     return StreamingResponse(ENCODERS[export_format](batches), headers=headers, media_type=MEDIA_TYPES[export_format])
