@@ -6,6 +6,7 @@ export const DIMENSION_LABELS = { lengthCm: "Length", widthCm: "Width", heightCm
 export const LENGTH_UNIT_LABELS = { cm: "Centimetres (cm)", in: "Inches (in)" };
 export const WEIGHT_UNIT_LABELS = { kg: "Kilograms (kg)", lb: "Pounds (lb)" };
 export const ROLE_LABELS = { owner: "Owner", admin: "Admin", member: "Member", viewer: "Viewer" };
+export const UNIT_SYSTEM_LABELS = { metric: "Metric (cm, kg)", imperial: "Imperial (in, lb)" };
 export const SEVERITY_LABELS = { minor: "Minor", moderate: "Moderate", severe: "Severe" };
 
 export const ROLE_DESCRIPTIONS = {

@@ -1,4 +1,5 @@
 import { addLocalDays, getDayStartMs } from "@cubemark/common/dates";
+import { NO_BRANCH_ID, REMOVED_USER_ID } from "@cubemark/common/filterOptions";
 
 import { getRecordTimeMs } from "./recordView.js";
 import { createSearchMatcher, normalizeBarcode } from "./search.js";
@@ -10,8 +11,8 @@ const MATCHER_FACTORIES = {
   search: createSearchMatcher,
   mode: matchField("mode"),
   source: matchField("source"),
-  branchId: matchField("branchId", "none"),
-  createdBy: matchField("createdBy", "removed"),
+  branchId: matchField("branchId", NO_BRANCH_ID),
+  createdBy: matchField("createdBy", REMOVED_USER_ID),
   measurementId: matchField("measurementId"),
   hasDamage: matchField("hasDamage"),
   edited: matchField("editedAfterCapture"),

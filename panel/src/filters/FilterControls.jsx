@@ -1,9 +1,8 @@
-import { NO_BRANCH_LABEL, REMOVED_USER_LABEL } from "@cubemark/common/labels";
+import { listBranchFilterOptions, listCreatorOptions } from "@cubemark/common/filterOptions";
 import { IoBusinessOutline, IoCheckmark, IoChevronDown, IoPersonOutline } from "react-icons/io5";
 
 import { useWorkspace } from "../workspace/workspaceContext.js";
 import styles from "./filters.module.css";
-import { NO_BRANCH_ID, REMOVED_USER_ID } from "./filterSchema.js";
 
 /** The row of a page's filter controls. It shows "Clear filters" while `hasFilters`. */
 export function FilterBar({ hasFilters, onClear, children }) {
@@ -53,24 +52,22 @@ export function SelectFilter({ name, label, allLabel, unknownLabel, icon: Icon, 
 
 export function BranchFilter(props) {
   const { branches } = useWorkspace();
-  const options = [
-    ...branches.map(({ id, name, archived }) => ({ value: id, label: archived ? `${name} (archived)` : name })),
-    { value: NO_BRANCH_ID, label: NO_BRANCH_LABEL },
-  ];
   const labels = { label: "Branch", allLabel: "All branches", unknownLabel: "Unknown branch" };
-  return <SelectFilter name="branchId" icon={IoBusinessOutline} options={options} {...labels} {...props} />;
+  return (
+    <SelectFilter
+      name="branchId"
+      icon={IoBusinessOutline}
+      options={listBranchFilterOptions(branches)}
+      {...labels}
+      {...props}
+    />
+  );
 }
 
 export function MemberFilter(props) {
   const { members } = useWorkspace();
-  const options = [
-    ...members
-      .map(({ userId, displayName }) => ({ value: userId, label: displayName }))
-      .sort((first, second) => first.label.localeCompare(second.label)),
-    { value: REMOVED_USER_ID, label: REMOVED_USER_LABEL },
-  ];
   const labels = { allLabel: "Everyone", unknownLabel: "Former member" };
-  return <SelectFilter icon={IoPersonOutline} options={options} {...labels} {...props} />;
+  return <SelectFilter icon={IoPersonOutline} options={listCreatorOptions(members)} {...labels} {...props} />;
 }
 
 export function FlagFilter({ name, label, icon, filters, onChange }) {

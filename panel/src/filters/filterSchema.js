@@ -1,15 +1,12 @@
 // A filter schema maps each query parameter of a page to a predicate. Values that fail it are ignored, so that a
 // mistyped link opens the page instead of an error.
+import { NO_BRANCH_ID, REMOVED_USER_ID } from "@cubemark/common/filterOptions";
 import { LIMITS } from "@cubemark/common/limits";
 
 /** Search must take a whole barcode. */
 export const MAX_SEARCH_LENGTH = LIMITS.barcodeLength;
 
 export const ID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
-
-/** The API's filter values for records without a branch, and for those of deleted accounts. */
-export const NO_BRANCH_ID = "none";
-export const REMOVED_USER_ID = "removed";
 
 export const isSearchText = (value) => value.trim() !== "" && value.length <= MAX_SEARCH_LENGTH;
 export const isFlag = (value) => value === "true";

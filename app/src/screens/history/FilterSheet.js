@@ -1,4 +1,5 @@
 import { formatLocalDate } from "@cubemark/common/dates";
+import { listBranchFilterOptions, listCreatorOptions } from "@cubemark/common/filterOptions";
 import { MODE_LABELS, listOptions } from "@cubemark/common/labels";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
@@ -14,15 +15,7 @@ import { Sheet } from "../../components/Sheet.js";
 import { useDeviceAdapters } from "../../state/services.js";
 import { useWorkspace } from "../../state/workspace.js";
 import { colors, sizes, spacing, tones } from "../../theme/index.js";
-import {
-  DAMAGE_LABELS,
-  NO_FILTERS,
-  PERIOD_LABELS,
-  getDateRange,
-  listBranchFilterOptions,
-  listCreatorOptions,
-  setRangeEnd,
-} from "./filters.js";
+import { DAMAGE_LABELS, NO_FILTERS, PERIOD_LABELS, getDateRange, setRangeEnd } from "./filters.js";
 
 function addAnyOption(label, options) {
   return [{ value: "", label }, ...options];

@@ -1,5 +1,6 @@
 import { addLocalDays, formatLocalDate } from "@cubemark/common/dates";
-import { MODE_LABELS, NO_BRANCH_LABEL, REMOVED_USER_LABEL } from "@cubemark/common/labels";
+import { listBranchFilterOptions, listCreatorOptions } from "@cubemark/common/filterOptions";
+import { MODE_LABELS } from "@cubemark/common/labels";
 
 /** The filter sheet's values. An empty string is "any"; `fromDate` and `toDate` apply to the "custom" period. */
 export const NO_FILTERS = { period: "", fromDate: "", toDate: "", mode: "", branchId: "", createdBy: "", damage: "" };
@@ -8,19 +9,6 @@ export const PERIOD_LABELS = { today: "Today", week: "Last 7 days", month: "Last
 export const DAMAGE_LABELS = { damaged: "Has damage", undamaged: "No damage" };
 
 const DAY_COUNTS_BY_PERIOD = { today: 1, week: 7, month: 30 };
-
-export function listBranchFilterOptions(branches) {
-  const options = branches.map(({ id, name, archived }) => ({
-    value: id,
-    label: archived ? `${name} (archived)` : name,
-  }));
-  return [...options, { value: "none", label: NO_BRANCH_LABEL }];
-}
-
-export function listCreatorOptions(members) {
-  const options = members.map(({ userId, displayName }) => ({ value: userId, label: displayName }));
-  return [...options, { value: "removed", label: REMOVED_USER_LABEL }];
-}
 
 export function getDateRange({ period, fromDate, toDate }, todayDate) {
   if (period === "custom") return { fromDate, toDate };

@@ -1,4 +1,5 @@
 import { getDeviceTimeZone } from "@cubemark/common/dates";
+import { listOptions, UNIT_SYSTEM_LABELS } from "@cubemark/common/labels";
 import { divisorSchema, workspaceNameSchema } from "@cubemark/common/validation";
 import { DEFAULT_DIM_DIVISOR } from "@cubemark/common/weights";
 import { useRef } from "react";
@@ -18,11 +19,6 @@ import { useSessionActions } from "../../state/session.js";
 import { useApiForm } from "../../utils/useApiForm.js";
 
 const workspaceSchema = z.object({ name: workspaceNameSchema, unitSystem: z.string(), dimDivisor: divisorSchema });
-
-const UNIT_SYSTEM_OPTIONS = [
-  { value: "metric", label: "Metric (cm, kg)" },
-  { value: "imperial", label: "Imperial (in, lb)" },
-];
 
 export function CreateWorkspaceScreen() {
   const api = useApi();
@@ -49,7 +45,7 @@ export function CreateWorkspaceScreen() {
           name="unitSystem"
           label="Default units"
           hint="Each member can choose their own in Settings."
-          options={UNIT_SYSTEM_OPTIONS}
+          options={listOptions(UNIT_SYSTEM_LABELS)}
         />
       </Card>
       <SectionHeader title="Dimensional weight" />

@@ -1,9 +1,9 @@
 // Shapes the server's counts per branch per day for the chart and the table.
 import { formatLocalDate } from "@cubemark/common/dates";
+import { formatBranchName, NO_BRANCH_ID } from "@cubemark/common/filterOptions";
 import { NO_BRANCH_LABEL } from "@cubemark/common/labels";
 import { TONES } from "@cubemark/common/tokens";
 
-import { NO_BRANCH_ID } from "../../filters/filterSchema.js";
 import { formatDateRange, getMonthStart } from "../../filters/period.js";
 
 // More hues than these cannot be told apart, so the remaining, quieter branches share one colour.
@@ -54,7 +54,7 @@ export function buildBranchSeries({ days, branches }, interval) {
     .toSorted((first, second) => !first.branchId - !second.branchId || second.total - first.total)
     .map(({ branchId, name, archived, counts, total }, index) => ({
       branchId: branchId ?? NO_BRANCH_ID,
-      name: branchId ? `${name}${archived ? " (archived)" : ""}` : NO_BRANCH_LABEL,
+      name: branchId ? formatBranchName({ name, archived }) : NO_BRANCH_LABEL,
       color: branchId ? (BRANCH_COLORS[index] ?? SHARED_COLOR) : TONES.neutral.bright,
       counts: buckets.map(({ startIndex, endIndex }) => sumValues(counts.slice(startIndex, endIndex))),
       total,

@@ -1,3 +1,4 @@
+import { REMOVED_USER_ID } from "@cubemark/common/filterOptions";
 import { ROLE_LABELS } from "@cubemark/common/labels";
 import { formatCount, formatNumber } from "@cubemark/common/numbers";
 import { ROLE_TONES } from "@cubemark/common/tokens";
@@ -10,7 +11,6 @@ import { Card } from "../../components/Card.jsx";
 import { QueryContent } from "../../components/QueryContent.jsx";
 import { ListSkeleton } from "../../components/Skeleton.jsx";
 import { CellText, Table } from "../../components/Table.jsx";
-import { REMOVED_USER_ID } from "../../filters/filterSchema.js";
 import { formatDateRange, MAX_REPORT_DAY_COUNT, PERIOD_SCHEMA } from "../../filters/period.js";
 import { PeriodFilter, PeriodNotice } from "../../filters/PeriodFilter.jsx";
 import { useFilters } from "../../filters/useFilters.js";

@@ -1,4 +1,5 @@
 import { describeDivisorExample, DIVISOR_PRESET_OPTIONS } from "@cubemark/common/divisors";
+import { listOptions, UNIT_SYSTEM_LABELS } from "@cubemark/common/labels";
 import { divisorSchema, workspaceNameSchema } from "@cubemark/common/validation";
 import { useWatch } from "react-hook-form";
 import * as z from "zod";
@@ -19,10 +20,6 @@ const FORM_SCHEMA = z.object({
   timeZone: z.string(),
   dimDivisor: divisorSchema,
 });
-const UNIT_SYSTEM_OPTIONS = [
-  { value: "metric", label: "Metric (cm, kg)" },
-  { value: "imperial", label: "Imperial (in, lb)" },
-];
 
 function createFormValues({ name, unitSystem, timeZone, dimDivisor }) {
   return { name, unitSystem, timeZone, dimDivisor: String(dimDivisor) };
@@ -88,7 +85,7 @@ export function WorkspaceSettingsCard() {
           <SelectField
             label="Default units"
             hint="Each person can choose their own."
-            options={UNIT_SYSTEM_OPTIONS}
+            options={listOptions(UNIT_SYSTEM_LABELS)}
             {...form.getFieldProps("unitSystem")}
           />
         </FieldRow>
