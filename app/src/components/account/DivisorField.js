@@ -1,24 +1,11 @@
-import { formatNumber } from "@cubemark/common/numbers";
-import { UNITS_BY_SYSTEM, formatDimensions, formatWeight } from "@cubemark/common/units";
+import { describeDivisorExample, DIVISOR_PRESET_OPTIONS } from "@cubemark/common/divisors";
 import { divisorSchema } from "@cubemark/common/validation";
-import { computeWeights } from "@cubemark/common/weights";
 import { useController } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../theme/index.js";
 import { SegmentedControl } from "../SegmentedControl.js";
 import { FormTextField } from "../TextField.js";
-
-const PRESET_OPTIONS = ["5000", "6000", "4000", "3000"].map((value) => ({ value, label: value }));
-const EXAMPLE_BOX = { lengthCm: 50, widthCm: 40, heightCm: 30 };
-
-// The divisor is in cm³/kg, so the example is metric for every user.
-function describeExample(dimDivisor) {
-  const { metric } = UNITS_BY_SYSTEM;
-  const { volumeCm3, dimWeightKg } = computeWeights({ ...EXAMPLE_BOX, dimDivisor });
-  const calculation = `${formatNumber(volumeCm3)} cm³ ÷ ${dimDivisor} = ${formatWeight(dimWeightKg, metric)}`;
-  return `A ${formatDimensions(EXAMPLE_BOX, metric)} box: ${calculation}`;
-}
 
 /** The form field `dimDivisor`, with its presets and a worked example. */
 export function DivisorField({ control }) {
@@ -32,11 +19,11 @@ export function DivisorField({ control }) {
         label="Divisor"
         suffix="cm³/kg"
         inputMode="numeric"
-        hint={dimDivisor ? describeExample(dimDivisor) : "Your carrier's rate sheet gives this figure."}
+        hint={dimDivisor ? describeDivisorExample(dimDivisor) : "Your carrier's rate sheet gives this figure."}
       />
       <SegmentedControl
         label="Common divisors"
-        options={PRESET_OPTIONS}
+        options={DIVISOR_PRESET_OPTIONS}
         value={field.value}
         onChange={field.onChange}
       />
