@@ -27,6 +27,15 @@
   color: var(--color-muted-text);
 }
 
+/* A long old value must not push the new one out of the chip. */
+.changes:not([data-expanded="true"]) del {
+  display: inline-block;
+  max-width: 18ch;
+  overflow: hidden;
+  text-overflow: ellipsis;
+  vertical-align: bottom;
+}
+
 .change ins {
   color: var(--color-text);
   font-weight: 650;

@@ -22,7 +22,7 @@ export function formatTotalWeight(weightKg, { weightUnit }) {
 export function describeChange({ value, previousValue }, { formatValue, isAbsolute = false }) {
   const direction = Math.sign(value - previousValue);
   const difference = Math.abs(value - previousValue);
-  if (direction === 0) return { direction, text: "No change" };
+  if (direction === 0) return { direction, text: "±0" };
   if (isAbsolute || previousValue === 0) return { direction, text: formatValue(difference) };
   const percentage = (100 * difference) / previousValue;
   return { direction, text: percentage < 1 ? "<1%" : `${formatNumber(percentage)}%` };

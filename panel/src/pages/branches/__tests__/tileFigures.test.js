@@ -15,7 +15,7 @@ test.each([
 test.each([
   [108, 100, { direction: 1, text: "8%" }],
   [999, 1000, { direction: -1, text: "<1%" }],
-  [0, 0, { direction: 0, text: "No change" }],
+  [0, 0, { direction: 0, text: "±0" }],
   [12, 0, { direction: 1, text: "12" }],
 ])("%d after %d is %j", (value, previousValue, expectedChange) => {
   expect(describeChange({ value, previousValue }, { formatValue: String })).toEqual(expectedChange);
