@@ -14,6 +14,9 @@ import { useContentStyle } from "./Screen.js";
 import { EmptyState, ErrorState, SkeletonRows } from "./StateView.js";
 import { usePullToRefresh } from "./usePullToRefresh.js";
 
+// The default of 21 mounts about 200 rows again for each character that is typed into the search.
+const RENDERED_SCREEN_COUNT = 7;
+
 /** Groups `records`, newest first, into `{key: localDate, data}` sections for the days of `timeZone`. */
 function groupByDay(records, timeKey, timeZone) {
   const sections = [];
@@ -105,6 +108,7 @@ export function DayGroupedList({ list, timeKey, noun, drafts = [], renderRow, em
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       initialNumToRender={14}
+      windowSize={RENDERED_SCREEN_COUNT}
       contentContainerStyle={[contentStyle, styles.content]}
       refreshControl={<RefreshControl {...refreshProps} />}
       onEndReached={() => list.hasMore && list.loadMore()}
