@@ -46,10 +46,10 @@ export function listPhotos({ photos = [], items = [] }) {
   return [...photos, ...items.flatMap((item) => item.photos)];
 }
 
-/** Returns `record` with `mapPhotos` applied to each of its photo lists. */
+/** Returns a copy of `record` with `mapPhotos` applied to each of its photo lists. */
 export function mapPhotoLists(record, mapPhotos) {
   if (record.items) return { ...record, items: record.items.map((item) => mapPhotoLists(item, mapPhotos)) };
-  return record.photos ? { ...record, photos: mapPhotos(record.photos) } : record;
+  return record.photos ? { ...record, photos: mapPhotos(record.photos) } : { ...record };
 }
 
 function pickEntries(object, isIncluded) {

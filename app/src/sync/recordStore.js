@@ -3,6 +3,7 @@ import { createStore } from "zustand/vanilla";
 import { isPendingDeletion, isUnsent } from "./entries.js";
 import { createLock } from "./lock.js";
 import { buildRecord, compareNewestFirst, getRecordTimeMs } from "./recordView.js";
+import { indexRecord } from "./search.js";
 
 function getEntryName({ workspaceId, id }) {
   return `record/${workspaceId}/${id}`;
@@ -10,6 +11,7 @@ function getEntryName({ workspaceId, id }) {
 
 function createRow(entry) {
   const record = buildRecord(entry);
+  indexRecord(record);
   return { id: entry.id, entry, record, timeMs: getRecordTimeMs(record) };
 }
 

@@ -47,8 +47,9 @@ function getSyncState(entry) {
 
 /** Returns the record that screens show: the server's version with the unsent changes and local files applied. */
 export function buildRecord(entry) {
-  const fields = mapPhotoLists(applyChanges(entry), (photos) => photos.map((photo) => buildPhoto(photo, entry)));
-  const record = { ...fields, syncState: getSyncState(entry), syncError: entry.error };
+  const record = mapPhotoLists(applyChanges(entry), (photos) => photos.map((photo) => buildPhoto(photo, entry)));
+  record.syncState = getSyncState(entry);
+  record.syncError = entry.error;
   if (entry.kind === "measurement") record.modelPath = entry.files[MODEL_FILE_ID]?.path ?? null;
   return record;
 }

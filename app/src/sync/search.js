@@ -52,9 +52,14 @@ function listSearchForms({ reference, barcode, notes, shipmentRef, items = [], m
 
 const searchTexts = new WeakMap();
 
-// No search term contains a line feed, so a match cannot span two fields.
+/** Normalises the text of `record` once, so that a search only has to compare it. */
+export function indexRecord(record) {
+  // No search term contains a line feed, so a match cannot span two fields.
+  searchTexts.set(record, listSearchForms(record).join("\n"));
+}
+
 function getSearchText(record) {
-  if (!searchTexts.has(record)) searchTexts.set(record, listSearchForms(record).join("\n"));
+  if (!searchTexts.has(record)) indexRecord(record);
   return searchTexts.get(record);
 }
 
@@ -62,6 +67,9 @@ function getSearchText(record) {
 export function createSearchMatcher(query) {
   const textTerm = normalizeText(query);
   if (!textTerm) return () => true;
-  const terms = [textTerm, normalizeBarcode(query)].filter(Boolean);
-  return (record) => terms.some((term) => getSearchText(record).includes(term));
+  const barcodeTerm = normalizeBarcode(query) || textTerm;
+  return (record) => {
+    const text = getSearchText(record);
+    return text.includes(textTerm) || (barcodeTerm !== textTerm && text.includes(barcodeTerm));
+  };
 }
