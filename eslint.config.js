@@ -78,6 +78,9 @@ export default defineConfig([
       ],
     },
   },
-  { files: ["{bench,dev,e2e}/**", "**/*.config.*", "**/__tests__/**"], languageOptions: { globals: globals.node } },
+  {
+    files: ["{bench,dev,e2e}/**", "**/*.config.{js,cjs}", "**/__tests__/**"],
+    languageOptions: { globals: globals.node },
+  },
   { files: ["app/**/__tests__/**", "app/testing/**"], languageOptions: { globals: globals.jest } },
 ]);
