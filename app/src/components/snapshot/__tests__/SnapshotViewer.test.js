@@ -56,6 +56,16 @@ test("frees the renderer when it leaves the screen", async () => {
   expect(WebGLRenderer.mock.results[0].value.dispose).toHaveBeenCalledTimes(1);
 });
 
+test("a hidden view gives up its surface, so that it never returns with a cleared one", async () => {
+  await renderViewer();
+  await createContext();
+
+  const canvas = screen.UNSAFE_getByType(SnapshotCanvas).findByType("View");
+  fireEvent(canvas, "layout", { nativeEvent: { layout: { width: 0, height: 0 } } });
+
+  expect(screen.UNSAFE_queryByType("GLView")).toBeNull();
+});
+
 test("a GL failure stays inside the viewer", async () => {
   const consoleError = jest.spyOn(console, "error").mockImplementation(() => {});
   WebGLRenderer.mockImplementationOnce(() => {
