@@ -18,10 +18,10 @@ export function useApiForm({ schema, defaultValues, onSubmit, fieldsByErrorCode 
     setError(fieldName, { message: describeError(error) });
   }
 
-  const submit = handleSubmit((values) => onSubmit(values).catch(showFailure));
+  const validateAndSubmit = handleSubmit((values) => onSubmit(values).catch(showFailure));
   return {
     control,
-    submit: () => submit(),
+    submitForm: () => validateAndSubmit(),
     isBusy: formState.isSubmitting,
     isDirty: formState.isDirty,
     error: formState.errors.root?.message,

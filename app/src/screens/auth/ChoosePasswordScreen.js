@@ -19,7 +19,7 @@ export function ChoosePasswordScreen() {
   const api = useApi();
   const { user } = useSession();
   const { refreshAccount } = useSessionActions();
-  const { control, submit, isBusy, error } = useApiForm({
+  const { control, submitForm, isBusy, error } = useApiForm({
     schema: choosePasswordSchema,
     defaultValues: { newPassword: "" },
     async onSubmit(values) {
@@ -32,7 +32,7 @@ export function ChoosePasswordScreen() {
 
   const footer = (
     <>
-      <Button title="Save password" isBusy={isBusy} onPress={submit} />
+      <Button title="Save password" isBusy={isBusy} onPress={submitForm} />
       <Button title="Not now" variant="plain" tone="neutral" isCompact onPress={() => setPasswordPrompt("dismissed")} />
     </>
   );
@@ -45,7 +45,7 @@ export function ChoosePasswordScreen() {
       />
       {Boolean(error) && <Banner tone="danger" title={error} />}
       <Card>
-        <PasswordField control={control} name="newPassword" label="New password" isNew onSubmitEditing={submit} />
+        <PasswordField control={control} name="newPassword" label="New password" isNew onSubmitEditing={submitForm} />
       </Card>
     </Screen>
   );

@@ -21,7 +21,7 @@ export function EmailCodeScreen({ route }) {
   const { email } = route.params;
   const api = useApi();
   const { signIn } = useSessionActions();
-  const { control, submit, isBusy, error } = useApiForm({
+  const { control, submitForm, isBusy, error } = useApiForm({
     schema: emailCodeSchema,
     defaultValues: { code: "" },
     fieldsByErrorCode: { invalid_code: "code" },
@@ -34,7 +34,7 @@ export function EmailCodeScreen({ route }) {
   });
 
   return (
-    <Screen title="" footer={<Button title="Sign in" isBusy={isBusy} onPress={submit} />}>
+    <Screen title="" footer={<Button title="Sign in" isBusy={isBusy} onPress={submitForm} />}>
       <FormIntro
         icon="mail-open-outline"
         title="Check your email"
@@ -42,7 +42,7 @@ export function EmailCodeScreen({ route }) {
       />
       {Boolean(error) && <Banner tone="danger" title={error} />}
       <Card>
-        <MailCodeField control={control} hint="Or open the link on this device." onSubmitEditing={submit} />
+        <MailCodeField control={control} hint="Or open the link on this device." onSubmitEditing={submitForm} />
       </Card>
       <Button
         title="Send it again"

@@ -27,7 +27,7 @@ const RESET_INTRO = {
 export function EmailLinkScreen({ navigation, route }) {
   const { email: typedEmail, isReset } = route.params;
   const api = useApi();
-  const { control, submit, isBusy, error } = useApiForm({
+  const { control, submitForm, isBusy, error } = useApiForm({
     schema: emailLinkSchema,
     defaultValues: { email: typedEmail },
     async onSubmit({ email }) {
@@ -38,11 +38,11 @@ export function EmailLinkScreen({ navigation, route }) {
   });
 
   return (
-    <Screen title="" footer={<Button title="Send email" isBusy={isBusy} onPress={submit} />}>
+    <Screen title="" footer={<Button title="Send email" isBusy={isBusy} onPress={submitForm} />}>
       <FormIntro {...(isReset ? RESET_INTRO : SIGN_IN_INTRO)} />
       {Boolean(error) && <Banner tone="danger" title={error} />}
       <Card>
-        <EmailField control={control} enterKeyHint="send" onSubmitEditing={submit} />
+        <EmailField control={control} enterKeyHint="send" onSubmitEditing={submitForm} />
       </Card>
     </Screen>
   );

@@ -22,7 +22,7 @@ export function SignInScreen({ navigation }) {
   const api = useApi();
   const { expiredEmail } = useSession();
   const { signIn } = useSessionActions();
-  const { control, submit, isBusy, error } = useApiForm({
+  const { control, submitForm, isBusy, error } = useApiForm({
     schema: signInSchema,
     defaultValues: { email: expiredEmail ?? "", password: "" },
     async onSubmit(credentials) {
@@ -50,10 +50,10 @@ export function SignInScreen({ navigation }) {
             name="password"
             label="Password"
             enterKeyHint="go"
-            onSubmitEditing={submit}
+            onSubmitEditing={submitForm}
           />
           {Boolean(error) && <Banner tone="danger" title={error} />}
-          <Button title="Sign in" isBusy={isBusy} onPress={submit} style={styles.submitButton} />
+          <Button title="Sign in" isBusy={isBusy} onPress={submitForm} style={styles.submitButton} />
           <Button
             title="Email me a sign-in link"
             icon="mail-outline"

@@ -27,7 +27,7 @@ export function SignUpScreen({ route }) {
   const invite = route.params?.invite;
   const api = useApi();
   const { signIn } = useSessionActions();
-  const { control, submit, isBusy, error } = useApiForm({
+  const { control, submitForm, isBusy, error } = useApiForm({
     schema: signUpSchema,
     defaultValues: { displayName: "", email: invite?.email ?? "", password: "" },
     fieldsByErrorCode: { email_taken: "email" },
@@ -38,7 +38,7 @@ export function SignUpScreen({ route }) {
   });
 
   return (
-    <Screen title="" footer={<Button title="Create account" isBusy={isBusy} onPress={submit} />}>
+    <Screen title="" footer={<Button title="Create account" isBusy={isBusy} onPress={submitForm} />}>
       <FormIntro icon="person-add-outline" title="Create your account" message={describeSignUp(invite)} />
       {Boolean(error) && <Banner tone="danger" title={error} />}
       <Card>
@@ -51,7 +51,7 @@ export function SignUpScreen({ route }) {
           autoCapitalize="words"
         />
         <EmailField control={control} readOnly={Boolean(invite)} />
-        <PasswordField control={control} name="password" label="Password" isNew onSubmitEditing={submit} />
+        <PasswordField control={control} name="password" label="Password" isNew onSubmitEditing={submitForm} />
       </Card>
     </Screen>
   );

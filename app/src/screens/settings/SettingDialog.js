@@ -18,7 +18,7 @@ export function SettingDialog({
   ...dialogProps
 }) {
   const { refreshAccount } = useSessionActions();
-  const { control, submit, isBusy, error } = useApiForm({
+  const { control, submitForm, isBusy, error } = useApiForm({
     schema,
     defaultValues,
     fieldsByErrorCode,
@@ -31,7 +31,14 @@ export function SettingDialog({
   });
 
   return (
-    <FormDialog submitTitle="Save" error={error} isBusy={isBusy} onSubmit={submit} onClose={onClose} {...dialogProps}>
+    <FormDialog
+      submitTitle="Save"
+      error={error}
+      isBusy={isBusy}
+      onSubmit={submitForm}
+      onClose={onClose}
+      {...dialogProps}
+    >
       {renderFields(control)}
     </FormDialog>
   );

@@ -26,7 +26,7 @@ export function BranchDialog({ branch, onClose }) {
   }
 
   const archiving = useMutation({ mutationFn: () => saveBranch({ archived: !branch.archived }) });
-  const { control, submit, isBusy, error } = useApiForm({
+  const { control, submitForm, isBusy, error } = useApiForm({
     schema: branchSchema,
     defaultValues: { name: branch?.name ?? "" },
     fieldsByErrorCode: { branch_name_taken: "name" },
@@ -40,7 +40,7 @@ export function BranchDialog({ branch, onClose }) {
       submitTitle={branch ? "Save" : "Add"}
       error={archiving.error ? describeError(archiving.error) : error}
       isBusy={isBusy}
-      onSubmit={submit}
+      onSubmit={submitForm}
       onClose={onClose}
     >
       <FormTextField
@@ -50,7 +50,7 @@ export function BranchDialog({ branch, onClose }) {
         hint={branch && "An archived branch keeps its records, and is not offered for new ones."}
         autoCapitalize="words"
         autoFocus={!branch}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       {branch && (
         <Button

@@ -14,7 +14,7 @@ const inviteSchema = z.object({ email: emailSchema, role: z.string() });
 export function InviteDialog({ onSent, onClose }) {
   const api = useApi();
   const { workspace } = useWorkspace();
-  const { control, submit, isBusy, error } = useApiForm({
+  const { control, submitForm, isBusy, error } = useApiForm({
     schema: inviteSchema,
     defaultValues: { email: "", role: "member" },
     fieldsByErrorCode: { already_member: "email", already_invited: "email" },
@@ -33,7 +33,7 @@ export function InviteDialog({ onSent, onClose }) {
       submitTitle="Send invite"
       error={error}
       isBusy={isBusy}
-      onSubmit={submit}
+      onSubmit={submitForm}
       onClose={onClose}
     >
       <EmailField control={control} autoComplete="off" autoFocus />

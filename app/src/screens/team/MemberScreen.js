@@ -37,14 +37,14 @@ export function MemberScreen({ navigation, route }) {
   }
 
   const hasActiveBranch = activeBranches.some(({ id }) => id === member.branchId);
-  const { control, submit, isBusy, isDirty, error } = useApiForm({
+  const { control, submitForm, isBusy, isDirty, error } = useApiForm({
     schema: memberSchema,
     defaultValues: { role: member.role, branchId: hasActiveBranch ? member.branchId : "" },
     onSubmit: (values) => finishChange(api.updateMember(workspace.id, member.userId, values), "Member updated"),
   });
 
   return (
-    <Screen title="Member" footer={<Button title="Save" isBusy={isBusy} isDisabled={!isDirty} onPress={submit} />}>
+    <Screen title="Member" footer={<Button title="Save" isBusy={isBusy} isDisabled={!isDirty} onPress={submitForm} />}>
       {Boolean(error) && <Banner tone="danger" title={error} />}
       <RowCard>
         <ListRow

@@ -25,7 +25,7 @@ export function CreateWorkspaceScreen() {
   const { refreshAccount, selectWorkspace } = useSessionActions();
   // A retry after a failed refresh must not create a second workspace.
   const createdWorkspaceRef = useRef(null);
-  const { control, submit, isBusy, isDirty, error } = useApiForm({
+  const { control, submitForm, isBusy, isDirty, error } = useApiForm({
     schema: workspaceSchema,
     defaultValues: { name: "", unitSystem: "metric", dimDivisor: String(DEFAULT_DIM_DIVISOR) },
     async onSubmit(values) {
@@ -36,7 +36,7 @@ export function CreateWorkspaceScreen() {
   });
 
   return (
-    <Screen title="New Workspace" footer={<Button title="Create workspace" isBusy={isBusy} onPress={submit} />}>
+    <Screen title="New Workspace" footer={<Button title="Create workspace" isBusy={isBusy} onPress={submitForm} />}>
       {Boolean(error) && <Banner tone="danger" title={error} />}
       <Card>
         <FormTextField control={control} name="name" label="Company name" autoCapitalize="words" />

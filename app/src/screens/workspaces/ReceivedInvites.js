@@ -22,7 +22,7 @@ const inviteCodeSchema = z.object({ code: mailCodeSchema });
 
 function InviteCodeDialog({ invite, onClose }) {
   const acceptInvite = useAcceptInvite();
-  const { control, submit, isBusy, error } = useApiForm({
+  const { control, submitForm, isBusy, error } = useApiForm({
     schema: inviteCodeSchema,
     defaultValues: { code: "" },
     fieldsByErrorCode: { invalid_code: "code" },
@@ -36,11 +36,11 @@ function InviteCodeDialog({ invite, onClose }) {
       submitTitle="Join"
       error={error}
       isBusy={isBusy}
-      onSubmit={submit}
+      onSubmit={submitForm}
       onClose={onClose}
     >
       <AppText color={colors.secondaryText}>Enter the code from the invite email, to show that it reached you.</AppText>
-      <MailCodeField control={control} autoFocus onSubmitEditing={submit} />
+      <MailCodeField control={control} autoFocus onSubmitEditing={submitForm} />
     </FormDialog>
   );
 }
