@@ -79,6 +79,20 @@ test("an operator is told when an edit that had synced is overwritten", async ({
   expect(first.listLostEdits()).toMatchObject([{ measurementId: id, code: "edit_conflict" }]);
 });
 
+test("an edit that was overwritten between two sessions is reported after sign-in", async ({ startOfflinePair }) => {
+  const { id, first, second, owner } = await startOfflinePair();
+  await first.update(id, { notes: "earlier" });
+  await reconnectInOrder([first]);
+  await sleep(300);
+  await second.update(id, { notes: "later" });
+  await reconnectInOrder([second]);
+  expect(first.listLostEdits()).toEqual([]);
+
+  await first.signIn(owner);
+
+  expect(first.listLostEdits()).toMatchObject([{ measurementId: id, code: "edit_conflict" }]);
+});
+
 test("an edit that arrived while the form was open is logged as overwritten", async ({ startOfflinePair }) => {
   const { id, first, second, owner } = await startOfflinePair();
   const recordInForm = second.getRecord(id);
