@@ -1,6 +1,7 @@
 // A scan measures one object. Both kinds of scan offer:
-//   addView({ camera, overview, supports }) -> { reason, camera, isObjectSeen }: why the view was not used,
-//     its levelled camera if it belongs in the point cloud, and whether an unused view still showed the object
+//   addView({ camera, overview, supports }) -> { reason, camera, isObjectSeen, isRestarted }: why the view was not
+//     used, its levelled camera if it belongs in the point cloud, whether an unused view still showed the object, and
+//     whether the earlier views were discarded
 //   getAnchor() -> a world point on the object
 //   getMeasurement() -> null | { rectangle, heightM, support, sigmaM, reason, pendingReason, isLocked }
 import { createBoxScan } from "./box/boxScan.js";
@@ -126,6 +127,7 @@ export function createDimensioner({ mode }) {
     if (session === null) return createEmptyEstimate(REASONS.NO_DEPTH);
     const view = camera ? prepareView(camera, session.scan.getAnchor()) : { reason: REASONS.NO_DEPTH };
     const result = view.reason ? view : session.scan.addView(view);
+    if (result.isRestarted) session.keyframes = createSectorStore(session.scan.getAnchor(), KEYFRAME_SECTOR_COUNT);
     if (result.camera) session.keyframes.putItem(result.camera.position, result.camera);
     session.unconfirmedFrameCount = result.reason && !result.isObjectSeen ? session.unconfirmedFrameCount + 1 : 0;
     return buildEstimate(mode, session, result.reason);

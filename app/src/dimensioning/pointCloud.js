@@ -6,7 +6,7 @@ import { createSurfelReader } from "./sensing/surfels.js";
 const BOX_MARGIN_M = 0.015;
 const FLOOR_CLEARANCE_M = 0.008;
 const MIN_FACING = 0.2;
-// About half of the pixels around a box belong to it, so twice the wanted count is read.
+// About half of the pixels around a box belong to it, so twice `pointCount` is read.
 const OVERSAMPLING = 2;
 
 function getPixelBounds(camera, box) {

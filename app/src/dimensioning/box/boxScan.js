@@ -1,5 +1,6 @@
 import { createFootprintTest, getSideOffset, getSides, getYawDifference } from "../geometry/rectangle.js";
 import { REASONS } from "../reasons.js";
+import { findSupportPlanes } from "../sensing/supportPlanes.js";
 import { alignSides, fuseCuboids } from "./cuboidFusion.js";
 import { observeCuboid } from "./cuboidObservation.js";
 
@@ -42,6 +43,18 @@ function getRejectionReason(observation) {
   return sideReasons.includes(REASONS.CUT_OFF) ? REASONS.CUT_OFF : reasons[0];
 }
 
+/**
+ * The first fit of a box depends on the target, which sets the sampled pixels and the weights of the support plane.
+ * It is therefore repeated from the centre of the top that it found, where every later frame starts too.
+ */
+function observeFromCenter(view, track) {
+  const observation = observeCuboid(view, track);
+  if (getRejectionReason(observation) || observation.seam) return observation;
+  const supports = findSupportPlanes(view.overview, observation.track.anchor);
+  const centered = observeCuboid({ ...view, supports }, observation.track);
+  return centered && !getRejectionReason(centered) ? centered : observation;
+}
+
 /** Box mode: fits a cuboid to each frame and fuses the recent fits. See dimensioner.js for the scan interface. */
 export function createBoxScan(target) {
   let track = { anchor: target, topAreaPx: INITIAL_TOP_AREA_PX };
@@ -79,15 +92,17 @@ export function createBoxScan(target) {
   }
 
   function addView(view) {
-    const observation = observeCuboid(view, track);
+    const observation = observations.length > 0 ? observeCuboid(view, track) : observeFromCenter(view, track);
     updateSeam(observation.seam);
     const reason = getRejectionReason(observation) ?? (spansSeam(observation) ? REASONS.SIDE_HIDDEN : null);
     if (reason) return rejectObservation(observation, reason);
-    if (observations.length > 0 && !isConsistent(observation, measurement, observations[observations.length - 1])) {
+    const hasConflict =
+      observations.length > 0 && !isConsistent(observation, measurement, observations[observations.length - 1]);
+    if (hasConflict) {
       if (++conflictCount < Math.min(MAX_CONFLICT_COUNT, observations.length)) return { reason: REASONS.HOLD_STEADY };
       observations = [];
     }
-    return acceptObservation(observation);
+    return { ...acceptObservation(observation), isRestarted: hasConflict };
   }
 
   return { addView, getAnchor: () => track.anchor, getMeasurement: () => measurement };

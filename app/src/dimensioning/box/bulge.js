@@ -18,3 +18,11 @@ export function computeOutwardDeviation(offsets, mean) {
 export function estimateBulge(outwardDeviationM, noiseM) {
   return PEAK_PER_DEVIATION * Math.max(0, outwardDeviationM - noiseM);
 }
+
+/**
+ * How far an edge that borders holes lies beyond its mean. Missing readings only ever shorten it, and depth noise does
+ * not move a hole, so all scatter beyond the pixel grid's `quantizationM` is erosion.
+ */
+export function estimateErosion(outwardDeviationM, quantizationM) {
+  return PEAK_PER_DEVIATION * Math.sqrt(Math.max(0, outwardDeviationM ** 2 - quantizationM ** 2));
+}

@@ -11,7 +11,7 @@ const MIN_HEIGHT_SIGMA_M = 0.0015;
 const HEIGHT_SIGMA_PX = 0.2;
 // The support plane shows the sensor's noise along its own normal; other faces are seen at other angles.
 const FACE_NOISE_RATIO = 1.3;
-// Scatter within the noise is partly real, because no lid is flat and its rim is rounded downwards.
+// Empirical: scatter within the noise may be the relief of a real lid. This adds about 0.7 mm to a perfectly flat one.
 const TOP_DEVIATION_SHARE = 0.5;
 // A phone's LiDAR turns a top of this area into a dome, with an error of about a pixel that no averaging removes.
 const MIN_RESOLVED_AREA_PX = 200;

@@ -1,7 +1,7 @@
 import { getSideOffset, getSidePosition, getSides, moveSides } from "../geometry/rectangle.js";
 import { computeMean, computeMedian } from "../geometry/statistics.js";
 import { REASONS } from "../reasons.js";
-import { computeOutwardDeviation, estimateBulge } from "./bulge.js";
+import { computeOutwardDeviation, estimateBulge, estimateErosion } from "./bulge.js";
 import { collectCornerEvidence, collectFaceEvidence, collectTopEdgeEvidence } from "./sideEvidence.js";
 
 const COARSE_PROBE_COUNT = 7;
@@ -12,6 +12,8 @@ const MAX_PASS_COUNT = 3;
 const SETTLED_SHIFT_M = 0.01;
 // Errors along one side are correlated, so this share of its scatter does not average out.
 const CORRELATED_SCATTER_SHARE = 0.5;
+// The sigmas of sideEvidence.js cover this much noise, that of a phone's LiDAR at about 1 m. Any more is added to them.
+const NOMINAL_NOISE_M = 0.003;
 
 function toSideCoordinates(side, point) {
   return { along: getSidePosition(side, point), offset: getSideOffset(side, point) };
@@ -74,9 +76,13 @@ function fitSide(side, { points, sigmaM, quantizationM, isRagged, reason }, nois
   const offsets = points.map((point) => getSideOffset(side, point));
   const offsetM = computeMean(offsets);
   const deviationM = computeOutwardDeviation(offsets, offsetM);
-  // Missing readings only ever shorten an edge, so a ragged one is taken near its outer points.
-  const bulgeM = Math.max(estimateBulge(deviationM, Math.hypot(noiseM, quantizationM)), isRagged ? deviationM : 0);
-  return { offsetM, bulgeM, sigmaM: Math.hypot(sigmaM, CORRELATED_SCATTER_SHARE * deviationM) };
+  const bulgeM = isRagged
+    ? estimateErosion(deviationM, quantizationM)
+    : estimateBulge(deviationM, Math.hypot(noiseM, quantizationM));
+  // Each of the two sides of a dimension takes half of the variance.
+  const excessNoiseM = Math.sqrt(Math.max(0, noiseM ** 2 - NOMINAL_NOISE_M ** 2) / 2);
+  const scatterM = CORRELATED_SCATTER_SHARE * Math.max(deviationM, bulgeM);
+  return { offsetM, bulgeM, sigmaM: Math.hypot(sigmaM, scatterM, excessNoiseM) };
 }
 
 /** One pass: gathers evidence around `rectangle`, then turns it and moves each located side onto its points. */

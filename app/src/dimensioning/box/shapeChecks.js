@@ -6,7 +6,7 @@ import { SMEAR_RADIUS_PX, getFaceHeightPx } from "./edgeProbe.js";
 const FACE_TOLERANCE_M = 0.012;
 const OVERRUN_STEPS_PX = [1, 2, 3, 4, 6, 8, 10, 12];
 const PROTRUSION_RANGE_M = [0.025, 0.25];
-const MIN_STRAY_COUNT = 2;
+const MIN_PROTRUSION_SURFEL_COUNT = 2;
 const OVERHANG_M = 0.006;
 const MIN_OVERHANG_COUNT = 4;
 
@@ -23,7 +23,7 @@ export function hasProtrusion(overview, support, { rectangle, heightM }) {
     const riseM = toSupportPoint(support, surfel).y - heightM;
     return riseM > PROTRUSION_RANGE_M[0] && riseM < PROTRUSION_RANGE_M[1];
   });
-  return surfelsOnTop.length >= MIN_STRAY_COUNT;
+  return surfelsOnTop.length >= MIN_PROTRUSION_SURFEL_COUNT;
 }
 
 /** Whether the top, whose outermost surfels are `rim`, juts out over a visible face. */

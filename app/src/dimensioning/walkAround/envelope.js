@@ -1,5 +1,5 @@
 /**
- * A robust maximum `value` of `values`: -Infinity for fewer than two. The largest value is ignored as a possible stray.
+ * A robust maximum `value` of `values`: -Infinity for fewer than two. The largest is ignored as a possible outlier.
  * On a flat face, where `flatCount` or more values lie within `bandM` of the maximum, the maximum is a noise peak and
  * their mean is returned. On a tip or a curve few values do, and the result stays near the maximum.
  */

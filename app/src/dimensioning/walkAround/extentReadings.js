@@ -24,6 +24,8 @@ const NARROW_TOP_SIGMA_PX = 0.8;
 // A part at least this wide cannot be missed by a view that faces it.
 const MIN_WIDE_PX = 12;
 const MIN_PART_OFFSET_PX = 3;
+// Surface points may lie this far outside a complete silhouette, through noise.
+const MAX_SURFACE_EXCESS_PX = 1;
 
 function createReading({ pixelSizeM }, value, sigmaPx) {
   if (value === -Infinity) return null;
@@ -48,7 +50,7 @@ function getTipErosion({ smearShare, pixelSizeM }) {
  * With `hasTips`, an extent that only a few points reach is taken for a tip, and its erosion is added back.
  */
 export function readSideExtent(outline, side, hasTips) {
-  const { cameraPosition, front, silhouette, bandM, flatCount, pixelSizeM, spacingM } = outline;
+  const { cameraPosition, front, hull, silhouette, bandM, flatCount, pixelSizeM, spacingM } = outline;
   const exposure = getExposure(side, cameraPosition);
   if (!(exposure >= MIN_SILHOUETTE_EXPOSURE)) return null;
   const { x, z, normalX, normalZ } = side;
@@ -63,6 +65,8 @@ export function readSideExtent(outline, side, hasTips) {
   const depthSigmaPx = SILHOUETTE_DEPTH_SIGMA_PX * Math.abs(exposure);
   const silhouetteBandM = (SILHOUETTE_BAND_PX + depthSigmaPx) * pixelSizeM;
   const { value, flatness } = computeUpperEnvelope(silhouette.map(getOffset), silhouetteBandM, flatCount / 2);
+  // A rounded surface often ends without a distinct step. Its silhouette then has gaps, and bounds nothing in them.
+  if (Math.max(...hull.map(getOffset)) > value + MAX_SURFACE_EXCESS_PX * pixelSizeM) return null;
   return createReading(outline, value + (1 - flatness) * erosionM, SILHOUETTE_SIGMA_PX + depthSigmaPx);
 }
 

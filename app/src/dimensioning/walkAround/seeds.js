@@ -45,7 +45,7 @@ export function findSeedsInFootprint(overview, known, readMember) {
 }
 
 /**
- * Member surfels of things that rest on the object. From below, a carton on a tall load shows as a thin strip,
+ * Member surfels of parts that rest on the object. From below, a carton on a tall load shows as a thin strip,
  * which the overview can miss; so the pixels just beyond the region's upper edge are searched.
  */
 export function findSeedsOnTop(boundary, known, readMember) {

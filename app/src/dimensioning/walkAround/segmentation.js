@@ -45,7 +45,7 @@ function findFloatingParts(camera, seeds, growth, minY) {
 /**
  * Segments the object at `target` in a levelled `camera`. Parts that are detached in this view, such as a carton on
  * top of a tall load, are included when they lie within the `known` measurement's footprint.
- * Returns null, or the region of growSampledRegion with `looseSurfels`: floating things just behind the object, which
+ * Returns null, or the region of growSampledRegion with `looseSurfels`: floating parts just behind the object, which
  * may be its own protrusions.
  */
 export function segmentObject(camera, { overview, target, known, expectedAreaPx, settings }) {

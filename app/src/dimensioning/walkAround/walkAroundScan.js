@@ -3,6 +3,7 @@ import { REASONS } from "../reasons.js";
 import { levelCamera, toSupportPoint } from "../sensing/camera.js";
 import { computeSideCoverage, createSectorStore } from "../viewpoints.js";
 import { fuseExtents } from "./extentFusion.js";
+import { createSampledView, hasFreeSpaceConflict } from "./freeSpace.js";
 import { createOutline } from "./outline.js";
 import { segmentObject } from "./segmentation.js";
 import { chooseSupport } from "./supportChoice.js";
@@ -15,7 +16,13 @@ const MODE_SETTINGS = {
   irregular: { allowsTable: true, hasProtrusions: true, maxDepthSlope: 4, minSigmaM: 0.006 },
   pallet: { allowsTable: false, hasProtrusions: false, maxDepthSlope: 2.5, minSigmaM: 0.0075 },
 };
+// Erosion is a number of pixels, so from far away this exceeds `minSigmaM`.
+const MIN_SIGMA_PX = 0.5;
 const SECTOR_COUNT = 24;
+// Every frame is compared with one earlier view per sector, so fewer sectors bound the cost.
+const REFERENCE_SECTOR_COUNT = 8;
+// Fewer conflicting frames in a row may be a passer-by or a faulty frame, and are only skipped.
+const MAX_CONFLICT_COUNT = 3;
 const MIN_LOCKED_VIEW_COUNT = 2;
 const INITIAL_AREA_PX = 12000;
 // An object whose lowest visible part is higher than this share of its height is not standing on the support.
@@ -34,13 +41,14 @@ function computeArc(center, positions) {
 function measureOutlines(outlines, support, settings) {
   const { rectangle, heightM, sigmaM } = fuseExtents(outlines, settings.hasProtrusions);
   const positions = outlines.map((outline) => outline.cameraPosition);
+  const pixelSizeM = Math.min(...outlines.map((outline) => outline.pixelSizeM));
   const isBounded = sigmaM !== null && computeArc(rectangle, positions) >= MIN_ARC_RADIANS;
   const isCovered = getSides(rectangle).every((side) => computeSideCoverage(side, positions) >= MIN_GOOD_COVERAGE);
   return {
     rectangle,
     heightM,
     support,
-    sigmaM: isBounded ? Math.max(sigmaM, settings.minSigmaM) : null,
+    sigmaM: isBounded ? Math.max(sigmaM, settings.minSigmaM, MIN_SIGMA_PX * pixelSizeM) : null,
     reason: isBounded ? null : REASONS.WALK_AROUND,
     pendingReason: isCovered ? null : REASONS.WALK_AROUND,
     isLocked: outlines.length >= MIN_LOCKED_VIEW_COUNT,
@@ -60,8 +68,27 @@ function getRejectionReason(camera, region, outline) {
 export function createWalkAroundScan(target, mode) {
   const settings = MODE_SETTINGS[mode];
   let outlineStore = null;
+  let referenceStore = null;
+  let conflictCount = 0;
   let expectedAreaPx = INITIAL_AREA_PX;
   let measurement = null;
+
+  /** Fuses a view of the whole object, unless it contradicts the earlier ones. Lasting conflict discards those. */
+  function fuseView(sampledView, outline, support) {
+    const { camera } = sampledView;
+    const hasConflict = referenceStore?.getItems().some((reference) => hasFreeSpaceConflict(reference, sampledView));
+    if (hasConflict && ++conflictCount < MAX_CONFLICT_COUNT) return { reason: REASONS.TRACKING_LIMITED };
+    if (hasConflict || outlineStore === null) {
+      const center = computeMinimumRectangle(outline.hull);
+      outlineStore = createSectorStore(center, SECTOR_COUNT);
+      referenceStore = createSectorStore(center, REFERENCE_SECTOR_COUNT);
+    }
+    conflictCount = 0;
+    outlineStore.putItem(camera.position, outline);
+    referenceStore.putItem(camera.position, sampledView);
+    measurement = measureOutlines(outlineStore.getItems(), support, settings);
+    return { reason: null, camera, isRestarted: hasConflict };
+  }
 
   function addView(view) {
     const known = outlineStore && measurement;
@@ -87,10 +114,7 @@ export function createWalkAroundScan(target, mode) {
       measurement = { ...measureOutlines([outline], support, settings), reason };
       return { reason, camera };
     }
-    outlineStore = outlineStore ?? createSectorStore(computeMinimumRectangle(outline.hull), SECTOR_COUNT);
-    outlineStore.putItem(camera.position, outline);
-    measurement = measureOutlines(outlineStore.getItems(), support, settings);
-    return { reason: null, camera };
+    return fuseView(createSampledView(camera, region.surfels), outline, support);
   }
 
   return { addView, getAnchor: () => target, getMeasurement: () => measurement };
