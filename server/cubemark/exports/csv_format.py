@@ -3,6 +3,7 @@
 import csv
 import io
 from collections.abc import Iterable, Iterator
+from functools import lru_cache
 
 from cubemark.exports.rows import COLUMN_NAMES, ExportRow
 
@@ -43,6 +44,7 @@ def format_cells(row: ExportRow) -> tuple[str, ...]:
     )
 
 
+@lru_cache(maxsize=32_768)
 def format_number(number: float) -> str:
     return repr(number).removesuffix(".0")
 

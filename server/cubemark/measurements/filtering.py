@@ -15,7 +15,7 @@ from cubemark.workspaces.dates import build_date_conditions
 
 Columns = TypeVarTuple("Columns")
 
-MAX_SORTED_ROW_COUNT = 8000
+MAX_SORTED_ROW_COUNT = 4000
 INDEXED_FILTERS = {"barcode", "has_damage", "created_by", "branch_id", "from_date", "to_date"}
 
 IS_DIM_ABOVE_ACTUAL = and_(
@@ -119,12 +119,12 @@ def choose_index(filters: MeasurementFilters) -> str:
 
 def choose_sorting_index(session: Session, workspace: Workspace, filters: SortedFilters) -> str:
     """Sort few candidates by weight directly. Among many, walking the weight index soon finds a page of them."""
-    if filters.sort is SortField.CHARGEABLE_WEIGHT and get_driving_table(filters) is Measurement:
-        indexed_filters = MeasurementFilters(**filters.model_dump(include=INDEXED_FILTERS))
-        if has_more_rows_than(
-            session, apply_filters(select(literal(1)), workspace, indexed_filters), MAX_SORTED_ROW_COUNT
-        ):
-            return "ix_measurements_weight"
+    if filters.sort is SortField.CAPTURED_AT or get_driving_table(filters) is MeasurementSearchText:
+        return choose_index(filters)
+    indexed_values = filters.model_dump(include=INDEXED_FILTERS, exclude_none=True)
+    candidates = apply_filters(select(literal(1)), workspace, MeasurementFilters(**indexed_values))
+    if not indexed_values or has_more_rows_than(session, candidates, MAX_SORTED_ROW_COUNT):
+        return "ix_measurements_weight"
     return choose_index(filters)
 
 

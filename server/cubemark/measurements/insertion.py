@@ -73,7 +73,7 @@ def set_branches(session: Session, workspace_id: UUID, measurements: list[Measur
 
 
 def build_response(pending: PendingMeasurement, files: dict[UUID, MediaFile]) -> MeasurementResponse:
-    response = MeasurementResponse.model_validate(pending.measurement)
+    response = MeasurementResponse.model_validate(pending.measurement, by_alias=False, by_name=True)
     response.photos = [build_photo_response(photo, files[photo.file_key]) for photo in pending.photos]
     return response
 

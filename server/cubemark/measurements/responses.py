@@ -23,7 +23,10 @@ def load_measurements(session: Session, *conditions: ColumnElement[bool]) -> Seq
 def build_measurement_responses(session: Session, measurements: Sequence[Measurement]) -> list[MeasurementResponse]:
     if not measurements:
         return []
-    responses = [MeasurementResponse.model_validate(measurement) for measurement in measurements]
+    # Without by_alias=False, Pydantic first looks for a camelCase attribute for every field.
+    responses = [
+        MeasurementResponse.model_validate(measurement, by_alias=False, by_name=True) for measurement in measurements
+    ]
     photos_by_id = load_photos(session, PhotoParentType.MEASUREMENT, [response.id for response in responses])
     for response in responses:
         response.photos = photos_by_id[response.id]

@@ -101,5 +101,5 @@ def load_photos(
     )
     photos_by_parent: defaultdict[UUID, list[PhotoResponse]] = defaultdict(list)
     for row in session.execute(statement):
-        photos_by_parent[row.parent_id].append(PhotoResponse.model_validate(row))
+        photos_by_parent[row.parent_id].append(PhotoResponse.model_validate(row, by_alias=False, by_name=True))
     return photos_by_parent
