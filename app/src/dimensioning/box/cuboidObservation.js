@@ -11,8 +11,6 @@ const MIN_HEIGHT_SIGMA_M = 0.0015;
 const HEIGHT_SIGMA_PX = 0.2;
 // The support plane shows the sensor's noise along its own normal; other faces are seen at other angles.
 const FACE_NOISE_RATIO = 1.3;
-// Empirical: scatter within the noise may be the relief of a real lid. This adds about 0.7 mm to a perfectly flat one.
-const TOP_DEVIATION_SHARE = 0.5;
 // A phone's LiDAR turns a top of this area into a dome, with an error of about a pixel that no averaging removes.
 const MIN_RESOLVED_AREA_PX = 200;
 const SAME_LEVEL_M = 0.03;
@@ -21,7 +19,7 @@ function measureHeight(camera, top, heights) {
   const deviationM = computeOutwardDeviation(heights, top.y);
   const bulgeM = estimateBulge(deviationM, top.noiseM);
   return {
-    heightM: top.y + TOP_DEVIATION_SHARE * Math.min(deviationM, top.noiseM) + bulgeM,
+    heightM: top.y + bulgeM,
     heightSigmaM: Math.hypot(MIN_HEIGHT_SIGMA_M, HEIGHT_SIGMA_PX * getPixelSize(camera, top), bulgeM),
   };
 }
