@@ -13,13 +13,16 @@ import {
 
 const HEALTH_POLL_INTERVAL_MS = 200;
 
-async function waitUntilHealthy(url, apiProcess) {
-  while (apiProcess.exitCode === null) {
+/** Resolves when the API at `url` answers, and rejects when `apiProcess` exits first. */
+export async function waitUntilHealthy(url, apiProcess) {
+  while (apiProcess.exitCode === null && apiProcess.signalCode === null) {
     const response = await fetch(`${url}/health`).catch(() => null);
     if (response?.ok) return;
     await sleep(HEALTH_POLL_INTERVAL_MS);
   }
-  throw new Error(`The API exited with code ${apiProcess.exitCode} before it answered ${url}/health`);
+  throw new Error(
+    `The API exited with ${apiProcess.exitCode ?? apiProcess.signalCode} before it answered ${url}/health`,
+  );
 }
 
 /** Starts the API on loopback with a new database, and returns `{url, databaseUrl, stop}`. `stop` drops the database. */

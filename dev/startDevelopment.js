@@ -4,6 +4,7 @@ import { networkInterfaces } from "node:os";
 
 import concurrently from "concurrently";
 
+import { waitUntilHealthy } from "./apiProcess.js";
 import { DEV_PORTS } from "./ports.js";
 import { REPOSITORY_DIRECTORY, createPythonEnvironment, runPythonModule } from "./python.js";
 
@@ -57,7 +58,15 @@ try {
   process.exit(1);
 }
 
-printAddresses();
-concurrently(COMMANDS, { cwd: REPOSITORY_DIRECTORY, killOthersOn: ["success", "failure"] }).result.catch(() => {
-  process.exitCode = 1;
+console.log("Starting. The first run fills the sample company, which takes about 20 seconds.");
+const { commands, result } = concurrently(COMMANDS, {
+  cwd: REPOSITORY_DIRECTORY,
+  killOthersOn: ["success", "failure"],
 });
+const apiProcess = commands.find(({ name }) => name === "api").process;
+try {
+  await Promise.all([result, waitUntilHealthy(`http://127.0.0.1:${DEV_PORTS.api}`, apiProcess).then(printAddresses)]);
+} catch {
+  // concurrently has already printed which command exited, and its output.
+  process.exitCode = 1;
+}
