@@ -17,6 +17,8 @@ export const BASE_CONFIG = {
   outputDir: `test-results/${(process.env.E2E_RUN_ID ??= String(process.pid))}`,
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
+  // The report lists a flow that needed its retry as flaky.
+  retries: process.env.CI ? 1 : 0,
   reporter: "list",
   timeout: 120_000,
   expect: { timeout: 15_000 },
