@@ -17,7 +17,7 @@ function rejectInput(context, message) {
 }
 
 /** Parses `text` typed in `unit` to the stored value, or returns null when it is no number within `limits`. */
-export function parseAmount(text, unit, limits) {
+function parseAmount(text, unit, limits) {
   const typedValue = parseDecimal(text);
   const storedValue = typedValue === null ? null : convertToStored(typedValue, unit);
   return storedValue !== null && isWithin(storedValue, limits) ? storedValue : null;
