@@ -1,12 +1,11 @@
 import { VERSION_KIND_LABELS, VERSION_OUTCOME_LABELS, listFieldChanges } from "@cubemark/common/changes";
 import { formatDateTime } from "@cubemark/common/dates";
-import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "../../components/AppText.js";
 import { Badge } from "../../components/Badge.js";
 import { Banner } from "../../components/Banner.js";
-import { Button } from "../../components/Button.js";
 import { RowCard } from "../../components/Card.js";
 import { IconTile } from "../../components/Icon.js";
 import { SectionHeader } from "../../components/SectionHeader.js";
@@ -23,12 +22,10 @@ const KIND_ICONS = {
 
 function useVersions({ id, sequence, syncState }) {
   const api = useApi();
-  return useInfiniteQuery({
+  return useQuery({
     // A losing edit adds a version without changing the record, which shows only as a change of `syncState`.
     queryKey: ["measurementHistory", id, sequence, syncState],
-    queryFn: ({ pageParam: cursor }) => api.listMeasurementHistory(id, { cursor }),
-    initialPageParam: undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    queryFn: () => api.listMeasurementHistory(id),
     placeholderData: keepPreviousData,
   });
 }
@@ -68,7 +65,7 @@ function VersionRow({ version }) {
 }
 
 function VersionList({ measurement }) {
-  const { data, error, isFetching, hasNextPage, fetchNextPage, refetch } = useVersions(measurement);
+  const { data, error, refetch } = useVersions(measurement);
   if (!data && error) {
     return (
       <Banner
@@ -82,10 +79,9 @@ function VersionList({ measurement }) {
   if (!data) return <SkeletonRows rowCount={1} />;
   return (
     <RowCard>
-      {data.pages.flatMap(({ items }) => items.map((version) => <VersionRow key={version.id} version={version} />))}
-      {hasNextPage && (
-        <Button title="Show earlier changes" variant="plain" isBusy={isFetching} onPress={fetchNextPage} />
-      )}
+      {data.items.map((version) => (
+        <VersionRow key={version.id} version={version} />
+      ))}
     </RowCard>
   );
 }

@@ -3,7 +3,6 @@ import { formatTimestamp } from "@cubemark/common/dates";
 import { useQuery } from "@tanstack/react-query";
 
 import { api } from "../../api/client.js";
-import { fetchAllPages } from "../../api/pagination.js";
 import { Badge } from "../../components/Badge.jsx";
 import { Card } from "../../components/Card.jsx";
 import { QueryContent } from "../../components/QueryContent.jsx";
@@ -34,7 +33,7 @@ export function MeasurementHistory({ measurementId }) {
   const { workspace } = useWorkspace();
   const query = useQuery({
     queryKey: getWorkspaceQueryKey(workspace.id, "measurementHistory", measurementId),
-    queryFn: () => fetchAllPages((page) => api.listMeasurementHistory(measurementId, page)),
+    queryFn: async () => (await api.listMeasurementHistory(measurementId)).items,
   });
   if (query.error?.code === "not_found") return null;
   return (
